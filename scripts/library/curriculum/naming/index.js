@@ -1,0 +1,5 @@
+module.exports = [
+  ...require('./animals'),
+  ...require('./food'),
+  ...require('./objects'),
+];

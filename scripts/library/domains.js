@@ -1,0 +1,15 @@
+module.exports = [
+  'Attending',
+  'Imitation',
+  'Requesting',
+  'Matching',
+  'Listening',
+  'Naming',
+  'Concepts',
+  'Conversation',
+  'Letters',
+  'Numbers',
+  'Play and social',
+  'Self-care',
+  'Safety',
+];
