@@ -1,0 +1,6 @@
+const {loadConfig} = require('metro');
+
+const loadMetroConfig = () =>
+  loadConfig({config: require.resolve('./metro.config')});
+
+module.exports = {loadMetroConfig};

@@ -1,0 +1,31 @@
+const {API_URL} = require('./addresses');
+
+// Chromium logs each API request that is refused or aborted by `goOffline`.
+const EXPECTED_REQUEST_FAILURE =
+  /^Failed to load resource: .*(status of 4\d\d|ERR_INTERNET_DISCONNECTED)/;
+
+// React Navigation passes this prop, which only the web renderer deprecates.
+const RENDERER_DEPRECATION = /^props\.pointerEvents is deprecated/;
+
+const isProblem = message => {
+  const isExpectedRequestFailure =
+    message.location().url.startsWith(API_URL) &&
+    EXPECTED_REQUEST_FAILURE.test(message.text());
+  return (
+    ['error', 'warning'].includes(message.type()) &&
+    !isExpectedRequestFailure &&
+    !RENDERER_DEPRECATION.test(message.text())
+  );
+};
+
+/** Calls `onProblem(text)` for each console error, warning or exception. */
+const watchConsole = (context, onProblem) => {
+  context.on('weberror', webError => onProblem(webError.error().stack));
+  context.on('console', message => {
+    if (isProblem(message)) {
+      onProblem(`${message.text()} (${message.location().url})`);
+    }
+  });
+};
+
+module.exports = {watchConsole};
