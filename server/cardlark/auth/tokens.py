@@ -1,0 +1,79 @@
+"""Bearer tokens: issuing, verifying and revoking."""
+
+from collections.abc import Callable
+from datetime import UTC, datetime
+from typing import Any
+from uuid import UUID, uuid4
+
+from flask import Response, current_app
+from flask_jwt_extended import (
+    create_access_token,
+    decode_token,
+    get_jwt,
+    get_jwt_identity,
+    jwt_required,
+)
+from flask_jwt_extended.exceptions import JWTExtendedException
+from jwt import PyJWTError
+from sqlalchemy import delete, exists, select
+
+from cardlark.api import Blueprint
+from cardlark.auth.models import AccessToken, DeletedAccount
+from cardlark.database import db
+from cardlark.errors import UnauthorizedError
+from cardlark.extensions import jwt
+
+
+def require_account(view: Callable[..., Any]) -> Any:
+    """Answer 401 unless the request has a valid token. Apply it directly below the route."""
+    document = Blueprint.doc(security=[{"bearerToken": []}], responses={401: "UNAUTHORIZED"})
+    return document(jwt_required()(view))
+
+
+def get_account_id() -> UUID:
+    """Return the account of the current request, inside a view that has `require_account`."""
+    return UUID(get_jwt_identity())
+
+
+def issue_token(account_id: UUID) -> str:
+    token_id = uuid4()
+    expires_at = datetime.now(UTC) + current_app.config["JWT_ACCESS_TOKEN_EXPIRES"]
+    db.session.add(AccessToken(id=token_id, account_id=account_id, expires_at=expires_at))
+    return create_access_token(str(account_id), additional_claims={"jti": str(token_id)})
+
+
+def revoke_current_token() -> None:
+    db.session.execute(delete(AccessToken).filter_by(id=UUID(get_jwt()["jti"])))
+    db.session.commit()
+
+
+def verify_token(token: object) -> UUID | None:
+    """Return the account of a valid token that arrived outside an HTTP header, else None."""
+    if not isinstance(token, str) or not token.isascii():
+        return None
+    try:
+        claims = decode_token(token)
+    except (JWTExtendedException, PyJWTError):
+        return None
+    return None if _is_revoked({}, claims) else UUID(claims["sub"])
+
+
+@jwt.token_in_blocklist_loader
+def _is_revoked(_header: dict[str, Any], claims: dict[str, Any]) -> bool:
+    # A short-lived connection: db.session would hold one while a slow client sends its body.
+    with db.engine.connect() as connection:
+        return not connection.scalar(select(exists().where(AccessToken.id == UUID(claims["jti"]))))
+
+
+@jwt.revoked_token_loader
+def _reject_revoked_token(_header: dict[str, Any], claims: dict[str, Any]) -> Response:
+    if db.session.get(DeletedAccount, UUID(claims["sub"])):
+        return UnauthorizedError(is_account_deleted=True).to_response()
+    return _reject_token()
+
+
+@jwt.expired_token_loader
+@jwt.invalid_token_loader
+@jwt.unauthorized_loader
+def _reject_token(*_details: object) -> Response:
+    return UnauthorizedError().to_response()

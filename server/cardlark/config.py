@@ -1,0 +1,38 @@
+"""Flask configuration that is the same in every environment. Entry points add the rest."""
+
+from datetime import timedelta
+
+API_TITLE = "Cardlark API"
+API_VERSION = "1"
+OPENAPI_VERSION = "3.1.0"
+
+MAX_CONTENT_LENGTH = 64 * 1024  # Routes with larger bodies set request.max_content_length.
+TRUSTED_PROXY_COUNT = 0
+
+SQLALCHEMY_ENGINE_OPTIONS = {
+    "hide_parameters": True,
+    "pool_pre_ping": True,
+    "pool_size": 10,
+    "max_overflow": 5,
+    "pool_timeout": 15,
+    "connect_args": {"connect_timeout": 5},
+}
+
+JWT_ACCESS_TOKEN_EXPIRES = timedelta(days=90)
+
+MAIL_DEBUG = False  # smtplib's debug output includes message bodies, and so sign-in codes.
+MAIL_SUPPRESS_SEND = False
+MAIL_TIMEOUT_SEC = 10
+
+COMPRESS_ALGORITHM = ["gzip"]
+COMPRESS_MIMETYPES = ["application/json"]
+COMPRESS_LEVEL = 4
+
+SOCKETIO_ASYNC_MODE = "gevent"
+SOCKETIO_MESSAGE_QUEUE = None
+
+RATELIMIT_STORAGE_URI = "memory://"
+RATELIMIT_IN_MEMORY_FALLBACK_ENABLED = True
+CODE_RATE_LIMIT_PER_EMAIL = "10 per hour"
+CODE_RATE_LIMIT_PER_ADDRESS = "60 per hour"
+VERIFY_RATE_LIMIT_PER_ADDRESS = "200 per hour"

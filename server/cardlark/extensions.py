@@ -1,0 +1,16 @@
+"""Flask extensions, bound to an application by create_app."""
+
+from flask_compress import Compress
+from flask_jwt_extended import JWTManager
+from flask_limiter import Limiter
+from flask_limiter.util import get_remote_address
+from flask_mail import Mail
+from flask_migrate import Migrate
+from flask_socketio import SocketIO
+
+compress = Compress()
+jwt = JWTManager()
+limiter = Limiter(get_remote_address)
+mail = Mail()
+migrate = Migrate()
+socketio = SocketIO()
