@@ -1,0 +1,93 @@
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
+import {useFormState} from 'react-hook-form';
+import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+
+import {Button} from '~/common/Button/Button';
+import {DiscardDialog} from '~/common/Overlay/DiscardDialog';
+import {Screen} from '~/common/Screen/Screen';
+import {ScreenHeader} from '~/common/Screen/ScreenHeader';
+import {useDeferredSignOut} from '~/hooks/useDeferredSignOut';
+import {useLayout} from '~/hooks/useLayout';
+import {t} from '~/localization';
+import {colors, sizes, spacing} from '~/theme';
+import {showErrorToast} from '~/utils/toast';
+
+/**
+ * A full-screen form with Save in its header. `onSave(values)` resolves to {isSuccess}, as `useCommand` does,
+ * and success goes back. Leaving with unsaved changes asks first, unless `isClosing` says that the record was deleted.
+ */
+export const FormScreen = ({
+  title,
+  subtitle,
+  form,
+  onSave,
+  isClosing = false,
+  maxWidth = sizes.form,
+  children,
+}) => {
+  const navigation = useNavigation();
+  const {gutter} = useLayout();
+  const {isDirty, isSubmitting} = useFormState({control: form.control});
+  const [isSaved, setIsSaved] = useState(false);
+  const [blockedAction, setBlockedAction] = useState(null);
+  const isFinished = isSaved || isClosing;
+
+  useDeferredSignOut();
+  usePreventRemove(isDirty && !isFinished, ({data}) =>
+    setBlockedAction(data.action),
+  );
+  useEffect(() => {
+    if (isFinished) {
+      navigation.goBack();
+    }
+  }, [isFinished, navigation]);
+
+  const submitForm = form.handleSubmit(
+    async values => setIsSaved((await onSave(values)).isSuccess),
+    () => showErrorToast(t('common.validation.checkFields')),
+  );
+  const column = [styles.column, {maxWidth: maxWidth + 2 * gutter}];
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <Screen>
+        <View style={column}>
+          <ScreenHeader
+            title={title}
+            subtitle={subtitle}
+            onBack={() => navigation.goBack()}>
+            <Button
+              variant="primary"
+              label={t('common.save')}
+              isLoading={isSubmitting || isSaved}
+              style={styles.save}
+              onPress={submitForm}
+            />
+          </ScreenHeader>
+        </View>
+        <ScrollView keyboardShouldPersistTaps="handled">
+          <View style={[column, styles.fields, {paddingHorizontal: gutter}]}>
+            {children}
+          </View>
+        </ScrollView>
+      </Screen>
+      {blockedAction && (
+        <DiscardDialog
+          onDiscard={() => {
+            setBlockedAction(null);
+            navigation.dispatch(blockedAction);
+          }}
+          onCancel={() => setBlockedAction(null)}
+        />
+      )}
+    </KeyboardAvoidingView>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: {flex: 1, backgroundColor: colors.background},
+  column: {width: '100%', alignSelf: 'center'},
+  fields: {paddingBottom: spacing.xl, gap: spacing.lg},
+  save: {minWidth: 88},
+});

@@ -1,0 +1,60 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+
+import {Text} from '~/common/Text/Text';
+import {colors, radii, spacing} from '~/theme';
+
+const ToastMessage = ({icon: Icon, backgroundColor, message}) => (
+  <View
+    role="alert"
+    aria-live="assertive"
+    style={[styles.toast, {backgroundColor}]}>
+    <Icon size={20} color={colors.textInverse} />
+    <Text variant="label" color={colors.textInverse} style={styles.message}>
+      {message}
+    </Text>
+  </View>
+);
+
+const TOAST_CONFIG = {
+  success: ({text1, isVisible}) =>
+    isVisible && (
+      <ToastMessage
+        icon={CircleCheck}
+        backgroundColor={colors.textPrimary}
+        message={text1}
+      />
+    ),
+  error: ({text1, isVisible}) =>
+    isVisible && (
+      <ToastMessage
+        icon={CircleAlert}
+        backgroundColor={colors.danger}
+        message={text1}
+      />
+    ),
+};
+
+/** Shows toasts. A native modal covers the root's host, so each modal has its own; the last one mounted is used. */
+export const ToastHost = () => {
+  const insets = useSafeAreaInsets();
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.md} />;
+};
+
+const styles = StyleSheet.create({
+  toast: {
+    maxWidth: 520,
+    marginHorizontal: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    borderRadius: radii.control,
+    boxShadow: '0 6px 20px rgba(18, 32, 58, 0.25)',
+  },
+  message: {flexShrink: 1},
+});

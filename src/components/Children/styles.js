@@ -1,0 +1,35 @@
+import {StyleSheet} from 'react-native';
+
+import {colors, spacing} from '~/theme';
+
+const TILE_PADDING = spacing.lg + spacing.xs;
+
+export const styles = StyleSheet.create({
+  appBar: {
+    paddingBottom: spacing.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    backgroundColor: colors.navigationBackground,
+  },
+  grid: {flexDirection: 'row', flexWrap: 'wrap'},
+  cell: {paddingHorizontal: spacing.sm, paddingBottom: spacing.lg},
+  tileFrame: {flexGrow: 1},
+  tile: {flexGrow: 1, padding: TILE_PADDING, gap: spacing.md},
+  edit: {position: 'absolute', top: TILE_PADDING, right: TILE_PADDING},
+  badges: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'flex-start',
+    gap: spacing.sm,
+  },
+  activity: {
+    paddingTop: spacing.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+  activityText: {flex: 1},
+});

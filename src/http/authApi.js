@@ -1,0 +1,20 @@
+/** @typedef {import('./apiTypes').paths} Paths */
+
+/** @see {Paths['/auth/code']} */
+export const postSignInCode = (http, email) => http.post('/auth/code', {email});
+
+/** Resolves to {token, account}. @see {Paths['/auth/verify']} */
+export const postVerification = async (http, {email, code}) => {
+  const {data} = await http.post('/auth/verify', {email, code});
+  // A captive portal answers 200 with its own page.
+  if (!data?.token) {
+    throw new Error('POST /auth/verify returned no token.');
+  }
+  return data;
+};
+
+/** @see {Paths['/auth/logout']} */
+export const postLogout = http => http.post('/auth/logout');
+
+/** @see {Paths['/account']} */
+export const deleteServerAccount = http => http.delete('/account');

@@ -1,0 +1,8 @@
+export const childHome = {
+  tabs: {
+    Program: 'Program',
+    Session: 'Session',
+    Graphs: 'Graphs',
+    Reports: 'Reports',
+  },
+};

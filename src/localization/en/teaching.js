@@ -1,0 +1,55 @@
+export const teaching = {
+  statuses: {
+    not_started: 'Not started',
+    in_training: 'In training',
+    acquired: 'Acquired',
+    mastered: 'Mastered',
+  },
+  statusCounts: {
+    not_started: '{{count}} not started',
+    in_training: '{{count}} in training',
+    acquired: '{{count}} acquired',
+    mastered: '{{count}} mastered',
+  },
+  results: {
+    correct: 'Correct',
+    incorrect: 'Incorrect',
+    no_response: 'No response',
+  },
+  prompts: {
+    independent: 'Independent',
+    gestural: 'Gestural',
+    verbal: 'Verbal',
+    model: 'Model',
+    partial_physical: 'Partial physical',
+    full_physical: 'Full physical',
+  },
+  sessionTypes: {
+    teaching: 'Teaching',
+    baseline: 'Baseline',
+    maintenance: 'Maintenance check',
+  },
+  intensities: {1: 'Mild', 2: 'Moderate', 3: 'Severe'},
+  cardCount_one: '{{count}} card',
+  cardCount_other: '{{count, number}} cards',
+  trialCount_one: '{{count}} trial',
+  trialCount_other: '{{count, number}} trials',
+  trialsToday_zero: 'No trials yet today',
+  trialsToday_one: '{{count}} trial today',
+  trialsToday_other: '{{count, number}} trials today',
+  progress: {
+    manual: 'Set by you',
+    manual_dated: 'Set by you on {{date}}',
+    mastered: 'Mastered',
+    mastered_dated: 'Mastered on {{date}}',
+    not_started: 'Not taught yet',
+    too_few_trials:
+      'Last session had {{trialCount}} of the {{requiredTrialCount}} trials needed',
+    requiredSessions_one: '1 session at {{percent}}% to {{goal}}',
+    requiredSessions_other: '{{count}} sessions at {{percent}}% to {{goal}}',
+    remainingSessions_one: '1 more session at {{percent}}% to {{goal}}',
+    remainingSessions_other:
+      '{{count}} more sessions at {{percent}}% to {{goal}}',
+    goals: {acquired: 'acquire', mastered: 'master'},
+  },
+};

@@ -1,0 +1,26 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+
+import {ChildTabBar} from '~/components/ChildHome/ChildTabBar';
+import {useLayout} from '~/hooks/useLayout';
+
+import {ProgramStack} from './ProgramStack';
+import {TABS} from './routes';
+
+const Tab = createBottomTabNavigator();
+
+const renderTabBar = props => <ChildTabBar {...props} />;
+
+export const ChildHomeTabs = () => {
+  const {isTablet} = useLayout();
+  return (
+    <Tab.Navigator
+      backBehavior="none"
+      tabBar={renderTabBar}
+      screenOptions={{
+        headerShown: false,
+        tabBarPosition: isTablet ? 'left' : 'bottom',
+      }}>
+      <Tab.Screen name={TABS.program} component={ProgramStack} />
+    </Tab.Navigator>
+  );
+};

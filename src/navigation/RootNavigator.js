@@ -1,0 +1,65 @@
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useSelector} from 'react-redux';
+
+import {ChildForm} from '~/components/ChildForm/ChildForm';
+import {ChildScope} from '~/components/ChildHome/ChildScope';
+import {Children} from '~/components/Children/Children';
+import {SignIn} from '~/components/SignIn/SignIn';
+import {Startup} from '~/components/Startup/Startup';
+import {t} from '~/localization';
+import {selectAuthStatus} from '~/store/auth/authSlice';
+import {colors} from '~/theme';
+
+import {ChildHomeTabs} from './ChildHomeTabs';
+import {ROUTES} from './routes';
+
+const Stack = createNativeStackNavigator();
+
+const THEME = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    background: colors.background,
+    primary: colors.accent,
+  },
+};
+const DOCUMENT_TITLE = {formatter: () => t('common.appName')};
+const SCREEN_OPTIONS = {headerShown: false, statusBarStyle: 'dark'};
+const NAVY_HEADER_OPTIONS = {statusBarStyle: 'light'};
+
+const renderChildScope = ({route, children}) => (
+  <ChildScope childId={route.params.childId}>{children}</ChildScope>
+);
+
+export const RootNavigator = () => {
+  const status = useSelector(selectAuthStatus);
+  if (status !== 'signed_in' && status !== 'signed_out') {
+    return <Startup status={status} />;
+  }
+  return (
+    <NavigationContainer theme={THEME} documentTitle={DOCUMENT_TITLE}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        {status === 'signed_out' ? (
+          <Stack.Screen
+            name={ROUTES.signIn}
+            component={SignIn}
+            options={NAVY_HEADER_OPTIONS}
+          />
+        ) : (
+          <>
+            <Stack.Screen
+              name={ROUTES.children}
+              component={Children}
+              options={NAVY_HEADER_OPTIONS}
+            />
+            <Stack.Screen name={ROUTES.childForm} component={ChildForm} />
+            <Stack.Group screenLayout={renderChildScope}>
+              <Stack.Screen name={ROUTES.childHome} component={ChildHomeTabs} />
+            </Stack.Group>
+          </>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};

@@ -1,0 +1,21 @@
+import countBy from 'lodash/countBy';
+
+import {STATUSES} from './constants';
+
+/** Returns the short name of `card` for lists and reports. */
+export const getCardLabel = card =>
+  card.displayText ?? card.targetResponse ?? card.sdText;
+
+export const getCardImageKeys = card =>
+  card.imageKey ? [card.imageKey, ...card.extraImageKeys] : [];
+
+export const getCriteria = (child, skill) =>
+  skill.criteriaOverride ?? child.criteria;
+
+/** Returns the number of `cards` in each status, zeros included. */
+export const countCardsByStatus = cards => {
+  const counts = countBy(cards, 'status');
+  return Object.fromEntries(
+    STATUSES.map(status => [status, counts[status] ?? 0]),
+  );
+};

@@ -1,0 +1,14 @@
+import {combineSlices} from '@reduxjs/toolkit';
+
+import {accountClosed, authSlice} from './auth/authSlice';
+import {daysSlice} from './days/daysSlice';
+import {historySlice} from './history/historySlice';
+import {recordsSlice} from './records/recordsSlice';
+import {valuesSlice} from './values/valuesSlice';
+
+const SLICES = [authSlice, daysSlice, historySlice, recordsSlice, valuesSlice];
+
+const combinedReducer = combineSlices(...SLICES);
+
+export const rootReducer = (state, action) =>
+  combinedReducer(accountClosed.match(action) ? undefined : state, action);

@@ -1,0 +1,18 @@
+import {all, call} from 'redux-saga/effects';
+
+import {authSaga} from './auth/authSaga';
+import {childrenSaga} from './children/childrenSaga';
+import {daysSaga} from './days/daysSaga';
+import {historySaga} from './history/historySaga';
+import {valuesSaga} from './values/valuesSaga';
+
+/** These run while an account is open. An uncaught error in one would stop them all. */
+const ACCOUNT_SAGAS = [childrenSaga, daysSaga, historySaga, valuesSaga];
+
+function* accountSaga() {
+  yield all(ACCOUNT_SAGAS.map(saga => call(saga)));
+}
+
+export function* rootSaga() {
+  yield call(authSaga, accountSaga);
+}
