@@ -37,6 +37,17 @@ const DEVELOPMENT_CODE = {
   message: 'Release code must not import dev/ or testing/.',
 };
 
+// The preview's browser has these; Hermes on a device may not.
+const BROWSER_ONLY_PROPERTIES = [
+  {property: 'toSorted'},
+  {object: 'Map', property: 'groupBy'},
+  {object: 'Object', property: 'groupBy'},
+  {object: 'crypto', property: 'randomUUID'},
+  ...['DisplayNames', 'ListFormat', 'RelativeTimeFormat', 'Segmenter'].map(
+    property => ({object: 'Intl', property}),
+  ),
+].map(entry => ({...entry, message: 'Hermes may not implement it.'}));
+
 const restrictImports = (importerName, directoryNames) => ({
   'no-restricted-imports': [
     'error',
@@ -89,7 +100,13 @@ module.exports = {
     'react/no-unstable-nested-components': ['error', {allowAsProps: true}],
   },
   overrides: [
-    {files: ['src/**/*.js'], rules: {'no-console': 'error'}},
+    {
+      files: ['src/**/*.js'],
+      rules: {
+        'no-console': 'error',
+        'no-restricted-properties': ['error', ...BROWSER_ONLY_PROPERTIES],
+      },
+    },
     {files: ['index.js'], rules: restrictImports('index.js', [])},
     {
       files: ['src/*.js'],
