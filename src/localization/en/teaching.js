@@ -30,6 +30,8 @@ export const teaching = {
     maintenance: 'Maintenance check',
   },
   intensities: {1: 'Mild', 2: 'Moderate', 3: 'Severe'},
+  unknownCard: 'Card not synced yet',
+  unknownSkill: 'Skill not synced yet',
   cardCount_one: '{{count}} card',
   cardCount_other: '{{count, number}} cards',
   trialCount_one: '{{count}} trial',

@@ -1,0 +1,66 @@
+import {
+  createAbcEvent,
+  createCard,
+  createDay,
+  createReinforcementEvent,
+  createSession,
+  createSkill,
+  createTrial,
+} from '~testing/factories';
+
+import {listDayEvents} from './dayEvents';
+
+const EMPTY_PROGRAM = {skillsById: {}, cardsById: {}};
+const ARCHIVED_AT = '2027-01-11T00:00:00.000Z';
+
+describe('listDayEvents', () => {
+  it('orders all entities by time', () => {
+    const day = createDay({
+      sessions: [createSession({startedAt: '2027-01-10T09:01:00.000Z'})],
+      trials: [createTrial({at: '2027-01-10T09:03:00.000Z'})],
+      reinforcementEvents: [
+        createReinforcementEvent({at: '2027-01-10T09:02:00.000Z'}),
+      ],
+      abcEvents: [createAbcEvent({at: '2027-01-10T09:00:00.000Z'})],
+    });
+
+    expect(
+      listDayEvents(day, EMPTY_PROGRAM).map(event => event.entity),
+    ).toEqual(['abcEvent', 'session', 'reinforcementEvent', 'trial']);
+  });
+
+  it('lists a trial before the status change recorded at the same time', () => {
+    const trial = createTrial();
+    const day = createDay({
+      trials: [trial],
+      statusChanges: [{id: 'change', cardId: trial.cardId, at: trial.at}],
+    });
+
+    expect(
+      listDayEvents(day, EMPTY_PROGRAM).map(event => event.entity),
+    ).toEqual(['trial', 'statusChange']);
+  });
+
+  it('keeps the labels of an archived card and skill', () => {
+    const skill = createSkill({archivedAt: ARCHIVED_AT});
+    const card = createCard({skillId: skill.id, archivedAt: ARCHIVED_AT});
+    const day = createDay({trials: [createTrial({cardId: card.id})]});
+
+    const [event] = listDayEvents(day, {
+      skillsById: {[skill.id]: skill},
+      cardsById: {[card.id]: card},
+    });
+
+    expect(event).toMatchObject({cardLabel: 'Cow', skillName: 'Farm animals'});
+  });
+
+  it('lists a trial whose card has not been pulled', () => {
+    const day = createDay({trials: [createTrial()]});
+
+    expect(listDayEvents(day, EMPTY_PROGRAM)[0]).toMatchObject({
+      cardLabel: 'Card not synced yet',
+      skillId: null,
+      skillName: 'Skill not synced yet',
+    });
+  });
+});
