@@ -15,6 +15,12 @@ export const PROMPTS = [
 
 export const PRESENTATIONS = ['picture', 'choice', 'match', 'instruction'];
 
+export const CHOICE_COUNTS = [2, 3, 4];
+
+export const DEFAULT_CHOICE_COUNT = 3;
+
+export const MAX_CARDS_PER_SKILL = 300;
+
 export const DEFAULT_CRITERIA = {
   acquiredPct: 80,
   acquiredSessions: 2,

@@ -1,4 +1,6 @@
 import countBy from 'lodash/countBy';
+import filter from 'lodash/filter';
+import sortBy from 'lodash/sortBy';
 
 import {STATUSES} from './constants';
 
@@ -19,3 +21,10 @@ export const countCardsByStatus = cards => {
     STATUSES.map(status => [status, counts[status] ?? 0]),
   );
 };
+
+/** Returns the skills or cards in `records` that have `properties` and are not archived, in order. */
+export const filterActiveRecords = (records, properties) =>
+  sortBy(filter(records, {...properties, archivedAt: null}), [
+    'sortOrder',
+    'id',
+  ]);

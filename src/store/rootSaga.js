@@ -4,10 +4,17 @@ import {authSaga} from './auth/authSaga';
 import {childrenSaga} from './children/childrenSaga';
 import {daysSaga} from './days/daysSaga';
 import {historySaga} from './history/historySaga';
+import {programSaga} from './program/programSaga';
 import {valuesSaga} from './values/valuesSaga';
 
 /** These run while an account is open. An uncaught error in one would stop them all. */
-const ACCOUNT_SAGAS = [childrenSaga, daysSaga, historySaga, valuesSaga];
+const ACCOUNT_SAGAS = [
+  childrenSaga,
+  daysSaga,
+  historySaga,
+  programSaga,
+  valuesSaga,
+];
 
 function* accountSaga() {
   yield all(ACCOUNT_SAGAS.map(saga => call(saga)));

@@ -1,6 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import groupBy from 'lodash/groupBy';
-import sortBy from 'lodash/sortBy';
+
+import {filterActiveRecords} from '~/services/program';
 
 export const selectRecordsById = (state, entity) => state.records[entity];
 
@@ -10,12 +11,7 @@ export const selectRecord = (state, entity, id) =>
 const selectChildId = (_state, childId) => childId;
 
 const listActiveRecords = (recordsById, childId) =>
-  sortBy(
-    Object.values(recordsById).filter(
-      record => record.childId === childId && !record.archivedAt,
-    ),
-    ['sortOrder', 'id'],
-  );
+  filterActiveRecords(Object.values(recordsById), {childId});
 
 export const selectChildren = createSelector(
   [state => state.records.child],

@@ -1,0 +1,44 @@
+import {indexCardHistory} from '~/services/cardHistory';
+import {evaluateMastery} from '~/services/mastery';
+import {
+  changeCardStatus,
+  getCardCriteria,
+} from '~/store/mastery/masteryOperations';
+import {createEventTime} from '~/utils/dates';
+
+// Each of these is a person's action, so it uses `setBy: 'manual'` and wins over automatic changes on other devices.
+
+export const storeManualStatus = (transaction, {cardId, status}) => {
+  const time = createEventTime();
+  const card = transaction.getRecord('card', cardId);
+  return changeCardStatus(
+    transaction,
+    {...card, statusSetBy: 'manual', statusChangedAt: time.at},
+    {toStatus: status, setBy: 'manual', time},
+  );
+};
+
+export const storeEarnedStatus = async (transaction, cardId) => {
+  const card = transaction.getRecord('card', cardId);
+  const aggregates = await transaction.readAggregates(card.childId);
+  const {status} = evaluateMastery({
+    status: 'not_started',
+    criteria: getCardCriteria(transaction, card),
+    sessionAggregates: indexCardHistory(aggregates)(card),
+  });
+  return changeCardStatus(
+    transaction,
+    {...card, statusSetBy: 'auto'},
+    {toStatus: status, setBy: 'manual'},
+  );
+};
+
+export const storeReopenedCard = (transaction, cardId) => {
+  const time = createEventTime();
+  const card = transaction.getRecord('card', cardId);
+  return changeCardStatus(
+    transaction,
+    {...card, statusSetBy: 'auto', reopenedAt: time.at},
+    {toStatus: 'in_training', setBy: 'manual', time},
+  );
+};
