@@ -14,12 +14,16 @@ from cardlark.celery_app import create_celery_app
 from cardlark.database import build_sqlalchemy_url, db
 from cardlark.errors import register_error_handlers
 from cardlark.extensions import compress, jwt, limiter, mail, migrate, socketio
+from cardlark.sync import routes as sync_routes
+from cardlark.sync.commands import rotate_epoch
+from cardlark.sync.schemas import register_change_schemas
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 BLUEPRINTS = [
     health.blueprint,
     auth_routes.blueprint,
+    sync_routes.blueprint,
 ]
 
 
@@ -51,9 +55,11 @@ def create_app(environment_config: Mapping[str, Any]) -> Flask:
 
     api = app.extensions["api"] = Api(app)
     api.spec.components.security_scheme("bearerToken", {"type": "http", "scheme": "bearer"})
+    register_change_schemas(api.spec)
     for blueprint in BLUEPRINTS:
         api.register_blueprint(blueprint)
     register_error_handlers(app)
+    app.cli.add_command(rotate_epoch)
 
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=app.config["TRUSTED_PROXY_COUNT"], x_proto=0)  # type: ignore[method-assign]
     return app

@@ -59,6 +59,13 @@ def app(session_app, mailbox, tmp_path, monkeypatch):
 
 
 @pytest.fixture
+def clock(time_machine):
+    """A stopped clock. Request it before `client`, whose token depends on the time."""
+    time_machine.move_to("2027-01-10T09:30:00Z", tick=False)
+    return time_machine
+
+
+@pytest.fixture
 def anonymous_client(app):
     return app.test_client()
 

@@ -25,3 +25,24 @@ def create_signed_in_client(app, mailbox, email):
 
 def get_error_code(response):
     return response.status_code, response.json["error"]["code"]
+
+
+def push(client, *changes):
+    """Push one batch, and return its results."""
+    response = client.post("/sync", json={"changes": changes})
+    assert response.status_code == 200, response.json
+    return response.json["results"]
+
+
+def pull(client, since=0):
+    response = client.get("/sync", query_string={"since": since})
+    assert response.status_code == 200, response.json
+    return response.json
+
+
+def pull_entity(client, entity, since=0):
+    return [change for change in pull(client, since)["changes"] if change["entity"] == entity]
+
+
+def get_statuses(results):
+    return [result["status"] for result in results]

@@ -55,19 +55,22 @@ def consume_code(email: str, code: str) -> None:
     if remaining_attempts == 0:
         stored.failed_attempt_count = 0
         stored.locked_until = now + LOCK_DURATION
+        db.session.commit()
+        raise _build_locked_error(LOCK_DURATION)
     db.session.commit()
-    _raise_if_locked(stored)
     message = "The code does not match."
     raise ApiError(400, "wrong_code", message, remaining_attempts=remaining_attempts)
 
 
 def _raise_if_locked(stored: SignInCode | None) -> None:
-    if stored is None or stored.locked_until is None:
-        return
-    remaining_sec = (stored.locked_until - datetime.now(UTC)).total_seconds()
-    if remaining_sec > 0:
-        message = f"Sign-in for this email is locked after {MAX_FAILED_ATTEMPTS} wrong codes."
-        raise ApiError(429, "locked", message, retry_after_sec=remaining_sec)
+    now = datetime.now(UTC)
+    if stored and stored.locked_until and stored.locked_until > now:
+        raise _build_locked_error(stored.locked_until - now)
+
+
+def _build_locked_error(remaining: timedelta) -> ApiError:
+    message = f"Sign-in for this email is locked after {MAX_FAILED_ATTEMPTS} wrong codes."
+    return ApiError(429, "locked", message, retry_after_sec=remaining.total_seconds())
 
 
 def _send_code_email(email: str, code: str) -> None:

@@ -14,12 +14,6 @@ EMAIL = "parent@example.com"
 
 
 @pytest.fixture
-def clock(time_machine):
-    time_machine.move_to("2027-01-10T09:30:00Z", tick=False)
-    return time_machine
-
-
-@pytest.fixture
 def code(anonymous_client, mailbox, clock):
     return request_code(anonymous_client, mailbox, EMAIL)
 

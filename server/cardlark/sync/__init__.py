@@ -1,0 +1,1 @@
+"""The sync protocol of docs/api.md: push, pull and change notifications."""

@@ -1,0 +1,32 @@
+"""The per-account revision counter, which is the pull cursor.
+
+Revisions are assigned under the account's row lock and become visible in order, so a reader never
+skips one. A sequence or a timestamp would let a later number commit first.
+"""
+
+from uuid import UUID
+
+from sqlalchemy import select
+
+from cardlark.auth.models import Account
+from cardlark.database import db
+
+
+def lock_account(account_id: UUID) -> Account | None:
+    """Lock the account until the transaction ends. Return None if it has been deleted.
+
+    Take this lock before any lock on the account's records, and hold it for no network call.
+    """
+    # FOR NO KEY UPDATE, which does not block inserts that merely reference the account.
+    return db.session.scalar(
+        select(Account)
+        .filter_by(id=account_id)
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
+
+
+def allocate_revisions(locked_account: Account, count: int) -> range:
+    first_revision = locked_account.revision + 1
+    locked_account.revision += count
+    return range(first_revision, first_revision + count)
