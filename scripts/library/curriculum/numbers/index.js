@@ -1,0 +1,8 @@
+const {defineSkills} = require('../../skillTables');
+
+module.exports = defineSkills({domain: 'Numbers', presentation: 'picture'}, [
+  ...require('./counting'),
+  ...require('./numerals'),
+  ...require('./arithmetic'),
+  ...require('./time'),
+]);
