@@ -5,4 +5,5 @@ export {common} from './common';
 export {criteria} from './criteria';
 export {signIn} from './signIn';
 export {startup} from './startup';
+export {stimulus} from './stimulus';
 export {teaching} from './teaching';

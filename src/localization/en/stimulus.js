@@ -1,0 +1,5 @@
+export const stimulus = {
+  quotation: '“{{text}}”',
+  expectedResponse: 'Look for: {{text}}',
+  options: 'Choices',
+};
