@@ -13,14 +13,14 @@ const PLURAL_THING_IDS = splitWords(
 );
 
 // Each group is also a choice skill, so things that contain or resemble each other stay in
-// separate groups: desk and table, sweater and pajamas, button and pajamas.
+// separate groups: desk and table, sweater and pajamas, button and remote.
 const THING_GROUPS = [
   {
     id: 'home',
     topic: 'things at home',
     level: 1,
     thingIds:
-      'table pillow lamp stairs towel rug fan crib dresser bookshelf curtains',
+      'table pillow lamp stairs towel pajamas rug fan crib dresser bookshelf curtains',
   },
   {
     id: 'play',
@@ -41,7 +41,7 @@ const THING_GROUPS = [
     topic: 'things for getting ready',
     level: 2,
     thingIds:
-      'pajamas hairbrush toothpaste mittens belt skirt zipper hanger tissues',
+      'hairbrush toothpaste sweater mittens belt skirt button zipper hanger tissues',
   },
   {
     id: 'classroom',
@@ -53,8 +53,7 @@ const THING_GROUPS = [
     id: 'household',
     topic: 'things around the house and yard',
     level: 2,
-    thingIds:
-      'vacuum remote stroller washing_machine sweater button bench fence',
+    thingIds: 'vacuum remote stroller washing_machine bench fence',
   },
 ];
 
