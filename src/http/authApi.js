@@ -1,3 +1,5 @@
+import {UnexpectedBodyError} from './httpClient';
+
 /** @typedef {import('./apiTypes').paths} Paths */
 
 /** @see {Paths['/auth/code']} */
@@ -6,9 +8,8 @@ export const postSignInCode = (http, email) => http.post('/auth/code', {email});
 /** Resolves to {token, account}. @see {Paths['/auth/verify']} */
 export const postVerification = async (http, {email, code}) => {
   const {data} = await http.post('/auth/verify', {email, code});
-  // A captive portal answers 200 with its own page.
   if (!data?.token) {
-    throw new Error('POST /auth/verify returned no token.');
+    throw new UnexpectedBodyError('POST /auth/verify returned no token.');
   }
   return data;
 };
@@ -17,4 +18,9 @@ export const postVerification = async (http, {email, code}) => {
 export const postLogout = http => http.post('/auth/logout');
 
 /** @see {Paths['/account']} */
-export const deleteServerAccount = http => http.delete('/account');
+export const deleteServerAccount = async http => {
+  const {status} = await http.delete('/account');
+  if (status !== 204) {
+    throw new UnexpectedBodyError(`DELETE /account returned status ${status}.`);
+  }
+};

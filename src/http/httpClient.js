@@ -18,6 +18,11 @@ export class HttpError extends Error {
   }
 }
 
+/** A 200 whose body is not the API's, such as a captive portal's page. */
+export class UnexpectedBodyError extends Error {
+  name = 'UnexpectedBodyError';
+}
+
 export const createAuthHeaders = token => ({Authorization: `Bearer ${token}`});
 
 /** Creates the axios client. Its requests reject with an HttpError. */
@@ -38,7 +43,7 @@ export const createHttpClient = ({
   client.interceptors.response.use(undefined, axiosError => {
     const error = new HttpError(axiosError);
     if (error.status === 401) {
-      onUnauthorized?.();
+      onUnauthorized?.(error);
     }
     throw error;
   });

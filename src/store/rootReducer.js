@@ -4,9 +4,17 @@ import {accountClosed, authSlice} from './auth/authSlice';
 import {daysSlice} from './days/daysSlice';
 import {historySlice} from './history/historySlice';
 import {recordsSlice} from './records/recordsSlice';
+import {syncSlice} from './sync/syncSlice';
 import {valuesSlice} from './values/valuesSlice';
 
-const SLICES = [authSlice, daysSlice, historySlice, recordsSlice, valuesSlice];
+const SLICES = [
+  authSlice,
+  daysSlice,
+  historySlice,
+  recordsSlice,
+  syncSlice,
+  valuesSlice,
+];
 
 const combinedReducer = combineSlices(...SLICES);
 

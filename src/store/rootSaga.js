@@ -5,6 +5,7 @@ import {childrenSaga} from './children/childrenSaga';
 import {daysSaga} from './days/daysSaga';
 import {historySaga} from './history/historySaga';
 import {programSaga} from './program/programSaga';
+import {syncSaga} from './sync/syncSaga';
 import {valuesSaga} from './values/valuesSaga';
 
 /** These run while an account is open. An uncaught error in one would stop them all. */
@@ -13,6 +14,7 @@ const ACCOUNT_SAGAS = [
   daysSaga,
   historySaga,
   programSaga,
+  syncSaga,
   valuesSaga,
 ];
 

@@ -1,5 +1,6 @@
 import {
   call,
+  fork,
   getContext,
   put,
   race,
@@ -8,17 +9,27 @@ import {
   take,
 } from 'redux-saga/effects';
 
-import {postSignInCode, postVerification} from '~/http/authApi';
+import {
+  deleteServerAccount,
+  postLogout,
+  postSignInCode,
+  postVerification,
+} from '~/http/authApi';
 import {createHttpClient} from '~/http/httpClient';
 import {takeCommand} from '~/store/commands';
-import {loadDeviceId} from '~/store/persistence/deviceStorage';
+import {
+  eraseAccountData,
+  loadDeviceId,
+} from '~/store/persistence/deviceStorage';
 import {NewerSchemaError} from '~/store/persistence/migrations';
 import {openDatabase} from '~/store/persistence/persistenceSaga';
 
 import {
   accountClosed,
+  accountDeleted,
   accountOpened,
   credentialsStored,
+  deleteAccountOnServer,
   requestSignInCode,
   selectIsSignOutDeferred,
   signOutDeferralEnded,
@@ -64,16 +75,29 @@ function* verifyCode(fields) {
   yield put(credentialsStored({token, account}));
 }
 
+function* revokeToken(token) {
+  try {
+    yield call(postLogout, yield call(createClient, {token}));
+  } catch {
+    // Sign-out works offline: the token is erased from the device and expires on the server.
+  }
+}
+
 function* waitForTokenRejection() {
-  yield take(tokenRejected.type);
+  const {payload} = yield take(tokenRejected.type);
   while (yield select(selectIsSignOutDeferred)) {
     yield take(signOutDeferralEnded.type);
   }
-  return true;
+  return payload?.isAccountDeleted ? 'deleted' : 'expired';
+}
+
+function* handleAccountDeletion() {
+  const http = yield getContext('http');
+  yield takeCommand(deleteAccountOnServer, () => deleteServerAccount(http));
 }
 
 /**
- * Opens the account and runs `accountSaga` until sign-out or a rejected token. Returns whether the token was rejected.
+ * Opens the account and runs `accountSaga` until it closes. Returns why: `signed_out`, `expired` or `deleted`.
  * The account's sagas find `database`, `http` and `credentials` in their context.
  */
 function* runAccount(accountSaga, credentials, deviceId) {
@@ -90,22 +114,24 @@ function* runAccount(accountSaga, credentials, deviceId) {
   const http = yield call(createClient, {
     token,
     signal,
-    onUnauthorized: () => dispatch(tokenRejected()),
+    onUnauthorized: ({details}) =>
+      dispatch(tokenRejected({isAccountDeleted: details.isAccountDeleted})),
   });
   yield setContext({database, http, credentials});
 
   try {
     yield put(accountOpened({account, deviceId}));
-    const {isTokenRejected} = yield race({
-      isTokenRejected: call(waitForTokenRejection),
+    const {rejectionReason, deletion} = yield race({
+      rejectionReason: call(waitForTokenRejection),
+      deletion: take(accountDeleted.type),
+      deletionCommand: call(handleAccountDeletion),
       signOut: take(signOutRequested.type),
       account: call(accountSaga),
     });
-    return Boolean(isTokenRejected);
+    return deletion ? 'deleted' : (rejectionReason ?? 'signed_out');
   } finally {
     controller.abort();
-    // Queued writes finish before the same storage can be opened again.
-    yield call([database, 'runExclusive'], () => {});
+    yield call([database, 'close']);
   }
 }
 
@@ -122,13 +148,20 @@ export function* authSaga(accountSaga) {
   let expiredEmail = null;
   while (true) {
     if (credentials) {
-      const isTokenRejected = yield call(
+      const closeReason = yield call(
         runAccount,
         accountSaga,
         credentials,
         deviceId,
       );
-      expiredEmail = isTokenRejected ? credentials.account.email : null;
+      const {token, account} = credentials;
+      if (closeReason === 'deleted') {
+        // The token outlives a kill here, so the next launch learns of the deletion again.
+        yield call(retryStartupStep, eraseAccountData, platform, account.id);
+      } else if (closeReason === 'signed_out') {
+        yield fork(revokeToken, token);
+      }
+      expiredEmail = closeReason === 'expired' ? account.email : null;
       yield call(retryStartupStep, platform.keychain.clearSecret);
     }
     yield put(accountClosed({expiredEmail}));

@@ -8,10 +8,24 @@ export const requestSignInCode = createCommand('auth/requestSignInCode');
 /** Payload: {email, code}. */
 export const verifySignInCode = createCommand('auth/verifySignInCode');
 
+export const deleteAccountOnServer = createCommand(
+  'auth/deleteAccountOnServer',
+);
+
 export const credentialsStored = createAction('auth/credentialsStored');
+
+/** Payload: {isAccountDeleted}. */
 export const tokenRejected = createAction('auth/tokenRejected');
+
+export const accountDeleted = createAction('auth/accountDeleted');
 export const signOutRequested = createAction('auth/signOutRequested');
 export const startupRetried = createAction('auth/startupRetried');
+
+/** Deletes the account on the server, then signs out and erases it from this device. */
+export const deleteAccount = () => async dispatch => {
+  await dispatch(deleteAccountOnServer());
+  dispatch(accountDeleted());
+};
 
 export const authSlice = createSlice({
   name: 'auth',

@@ -1,4 +1,7 @@
-import {JsonStorage} from './JsonStorage';
+import chunk from 'lodash/chunk';
+import partition from 'lodash/partition';
+
+import {JsonStorage, MAX_KEYS_PER_CALL} from './JsonStorage';
 import {
   getAggregateKey,
   getDayKey,
@@ -10,6 +13,9 @@ import {
 import {migrateStorage} from './migrations';
 import {Snapshot} from './Snapshot';
 import {Transaction} from './Transaction';
+
+/** An entry is sent whole, so it must fit in one request. */
+export const MAX_CHANGES_PER_OUTBOX_ENTRY = 1000;
 
 /** A removal is written as null, because one atomic write cannot also remove keys. */
 const getStorageEntries = ({records, values, days, aggregates, tombstones}) =>
@@ -39,6 +45,7 @@ export class Database {
   #onCommit;
   #lastOutboxSequence;
   #queueTail = Promise.resolve();
+  #isClosed = false;
 
   /** `onCommit(commit)` runs after each stored transaction, before the next one starts. */
   static async open(asyncStorage, onCommit) {
@@ -65,6 +72,9 @@ export class Database {
 
   /** Runs `job(snapshot, storage)` between transactions and returns its result. */
   runExclusive(job) {
+    if (this.#isClosed) {
+      return Promise.reject(new Error('The database is closed.'));
+    }
     const result = this.#queueTail.then(() =>
       job(this.#snapshot, this.#storage),
     );
@@ -83,14 +93,35 @@ export class Database {
     });
   }
 
+  /** Gives each outbox key in the Map `changesByKey` its remaining changes, and removes the keys that have none. */
+  replaceOutboxEntries(changesByKey) {
+    const [emptyEntries, remainingEntries] = partition(
+      [...changesByKey],
+      ([, changes]) => changes.length === 0,
+    );
+    return this.runExclusive(async () => {
+      for (const entries of chunk(remainingEntries, MAX_KEYS_PER_CALL)) {
+        await this.#storage.writeAtomically(new Map(entries));
+      }
+      await this.#storage.removeMany(emptyEntries.map(([key]) => key));
+      this.#notifyCommit(new Transaction(this.#snapshot).getChangeSet());
+    });
+  }
+
+  /** Refuses further jobs, and resolves when the queued ones have finished. The storage can then be opened again. */
+  close() {
+    this.#isClosed = true;
+    return this.#queueTail;
+  }
+
   async #commit(changeSet) {
     const entries = getStorageEntries(changeSet);
-    if (changeSet.outboxChanges.length > 0) {
+    for (const changes of chunk(
+      changeSet.outboxChanges,
+      MAX_CHANGES_PER_OUTBOX_ENTRY,
+    )) {
       this.#lastOutboxSequence += 1;
-      entries.set(
-        getOutboxKey(this.#lastOutboxSequence),
-        changeSet.outboxChanges,
-      );
+      entries.set(getOutboxKey(this.#lastOutboxSequence), changes);
     }
     if (entries.size === 0) {
       return;
@@ -100,6 +131,10 @@ export class Database {
     if ([...entries.values()].includes(null)) {
       await this.#purgeRemovedEntries();
     }
+    this.#notifyCommit(changeSet);
+  }
+
+  #notifyCommit(changeSet) {
     this.#onCommit({
       ...changeSet,
       deletedChildIds: changeSet.tombstones

@@ -55,6 +55,11 @@ export class Snapshot {
     return (await this.#storage.readMany(keys)).map(Object.freeze);
   }
 
+  async readOutboxChanges() {
+    const keys = this.#storage.listKeys('outbox');
+    return (await this.#storage.readMany(keys)).flat();
+  }
+
   applyChangeSet({records, values, aggregates}) {
     for (const entity of RECORD_ENTITIES) {
       Object.assign(this.records[entity], records[entity]);

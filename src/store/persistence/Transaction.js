@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
 
 import {computeDayAggregate, mergeAggregates} from '~/services/dayAggregate';
@@ -6,10 +7,12 @@ import {DayDraft} from './DayDraft';
 import {
   createDeleteChange,
   createUpsertChange,
+  getChangeKey,
   getChildId,
   isDayEntity,
+  toRecord,
 } from './entities';
-import {getDayKey, getTombstoneKey} from './keys';
+import {filterValuesByPrefix, getDayKey, getTombstoneKey} from './keys';
 
 const getNextUpdatedAt = previousRecord => {
   const earliestTime = previousRecord
@@ -41,6 +44,13 @@ export class Transaction {
     return id in stagedRecords
       ? stagedRecords[id]
       : (this.#snapshot.records[entity][id] ?? null);
+  }
+
+  /** Returns a record of any entity, or null. */
+  async findRecord(entity, {id, childId, localDate}) {
+    return isDayEntity(entity)
+      ? (await this.#readDayDraft(childId, localDate)).getRecord(entity, id)
+      : this.getRecord(entity, id);
   }
 
   listRecords(entity) {
@@ -77,6 +87,14 @@ export class Transaction {
       : (this.#snapshot.values[key] ?? null);
   }
 
+  /** Returns the device-only values whose keys start with `prefix`. */
+  listValues(prefix) {
+    return filterValuesByPrefix(
+      {...this.#snapshot.values, ...this.#values},
+      prefix,
+    );
+  }
+
   /** Sets a device-only value; null removes it. One with a child's id in its key or as `childId` is erased with that child. */
   setValue(key, value) {
     this.#values[key] = value;
@@ -92,7 +110,7 @@ export class Transaction {
         `Cannot save ${entity} ${record.id}: it or its child is deleted.`,
       );
     }
-    const previousRecord = await this.#findRecord(entity, record);
+    const previousRecord = await this.findRecord(entity, record);
     const updatedAt = isAutomatic
       ? previousRecord.updatedAt
       : getNextUpdatedAt(previousRecord);
@@ -109,20 +127,46 @@ export class Transaction {
     this.#outboxChanges.push(change);
   }
 
-  /** Stores a pulled `change` without queueing it. A deletion wins in any arrival order. */
+  /** Erases `record` from this device only, without a tombstone. */
+  async eraseLocally(entity, {id, childId, localDate}) {
+    if (isDayEntity(entity)) {
+      (await this.#readDayDraft(childId, localDate)).deleteRecord(entity, id);
+    } else {
+      this.#records[entity][id] = null;
+    }
+  }
+
+  /** Queues `changes` for sync without storing their records. */
+  queueChanges(changes) {
+    this.#outboxChanges.push(...changes);
+  }
+
+  /** Returns the Set of change keys in the stored outbox. It reads every entry, so call it after a push. */
+  async readPendingChangeKeys() {
+    const changes = await this.#snapshot.readOutboxChanges();
+    return new Set(changes.map(getChangeKey));
+  }
+
+  /**
+   * Stores a pulled `change` without queueing it. A deletion wins in any arrival order.
+   * Returns the record that it stored or erased, or null if the device already agreed.
+   */
   async applyRemoteChange(change) {
+    const {entity} = change;
+    const record = toRecord(change);
+    if (!this.#isWritable(entity, record)) {
+      return null;
+    }
+    const previousRecord = await this.findRecord(entity, record);
     if (change.op === 'delete') {
       await this.#stageDeletion(change);
-      return;
+      return previousRecord;
     }
-    const record = {
-      ...change.payload,
-      id: change.id,
-      updatedAt: change.updatedAt,
-    };
-    if (this.#isWritable(change.entity, record)) {
-      await this.#stageRecord(change.entity, record);
+    if (isEqual(record, previousRecord)) {
+      return null;
     }
+    await this.#stageRecord(entity, record);
+    return record;
   }
 
   /** Returns everything staged. In `records` and `values`, null marks a removal. */
@@ -163,12 +207,6 @@ export class Transaction {
     return this.#dayDrafts.get(key);
   }
 
-  async #findRecord(entity, {id, childId, localDate}) {
-    return isDayEntity(entity)
-      ? (await this.#readDayDraft(childId, localDate)).getRecord(entity, id)
-      : this.getRecord(entity, id);
-  }
-
   async #stageRecord(entity, record) {
     if (isDayEntity(entity)) {
       const draft = await this.#readDayDraft(record.childId, record.localDate);
@@ -179,16 +217,7 @@ export class Transaction {
   }
 
   async #stageDeletion(change) {
-    const {entity, id, payload} = change;
-    this.#tombstones.set(getTombstoneKey(entity, id), change);
-    if (isDayEntity(entity)) {
-      const draft = await this.#readDayDraft(
-        payload.childId,
-        payload.localDate,
-      );
-      draft.deleteRecord(entity, id);
-    } else {
-      this.#records[entity][id] = null;
-    }
+    this.#tombstones.set(getTombstoneKey(change.entity, change.id), change);
+    await this.eraseLocally(change.entity, toRecord(change));
   }
 }

@@ -6,6 +6,12 @@ const DEVICE_ID_KEY = 'deviceId';
 export const openAccountStorage = (platform, accountId) =>
   platform.openStorage(`cardlark-account-${accountId}`);
 
+/** Erases the records and image files that this device holds for `accountId`. Close its database first. */
+export const eraseAccountData = async (platform, accountId) => {
+  await platform.files.remove(`images/${accountId}`);
+  await openAccountStorage(platform, accountId).clear();
+};
+
 /**
  * Returns this installation's id, and creates it at the first launch.
  * The iOS keychain outlives an uninstall, so a new installation first discards any token found there.

@@ -41,6 +41,19 @@ export const createUpsertChange = (entity, {id, updatedAt, ...payload}) => ({
   updatedAt,
 });
 
+/** Returns the record that an upsert `change` carries. */
+export const toRecord = ({id, payload, updatedAt}) => ({
+  ...payload,
+  id,
+  updatedAt,
+});
+
+/** Returns the key that all changes to one record share. */
+export const getChangeKey = ({entity, id}) => `${entity}/${id}`;
+
+export const getChangeChildId = change =>
+  getChildId(change.entity, toRecord(change)) ?? null;
+
 /** Returns the sync change that deletes `record`. It is also the stored tombstone. */
 export const createDeleteChange = (entity, record, updatedAt) => ({
   entity,

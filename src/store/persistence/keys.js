@@ -22,3 +22,9 @@ export const getKeyKind = key => {
   const [prefix] = key.split('/', 1);
   return BULK_KINDS.includes(prefix) ? prefix : 'value';
 };
+
+/** Returns the device-only `values` whose keys start with `prefix`. */
+export const filterValuesByPrefix = (values, prefix) =>
+  Object.entries(values)
+    .filter(([key, value]) => key.startsWith(prefix) && value !== null)
+    .map(([, value]) => value);

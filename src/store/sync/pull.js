@@ -1,0 +1,101 @@
+import chunk from 'lodash/chunk';
+import groupBy from 'lodash/groupBy';
+
+import {getChanges} from '~/http/syncApi';
+import {getChangeKey, isDayEntity} from '~/store/persistence/entities';
+import {getDayKey} from '~/store/persistence/keys';
+
+import {storeEpoch} from './epoch';
+import {queueEvaluation} from './pendingEvaluation';
+import {indexSyncErrors} from './syncErrors';
+import {CURSOR_KEY, HAS_PULLED_KEY} from './syncKeys';
+
+// A change writes its record or tombstone and may clear a sync error. The upserts of one day share its keys.
+const SLICE_SIZE = 200;
+const DAY_UPSERT_SLICE_SIZE = 450;
+
+const isDayUpsert = ({entity, op}) => isDayEntity(entity) && op === 'upsert';
+
+/** Splits a page into transactions that rewrite at most one day each, so that a tap never waits long. */
+const slicePage = changes =>
+  Object.values(
+    groupBy(changes, ({entity, payload}) =>
+      isDayEntity(entity) ? getDayKey(payload.childId, payload.localDate) : '',
+    ),
+  ).flatMap(group =>
+    chunk(group, group.every(isDayUpsert) ? DAY_UPSERT_SLICE_SIZE : SLICE_SIZE),
+  );
+
+const applyChanges = async (transaction, changes) => {
+  const pendingKeys = await transaction.readPendingChangeKeys();
+  const syncErrors = indexSyncErrors(transaction);
+  const changedRecords = [];
+  for (const change of changes) {
+    const changeKey = getChangeKey(change);
+    // Once the pending change is pushed, the server holds it or sends the winner again.
+    const record =
+      change.op === 'upsert' && pendingKeys.has(changeKey)
+        ? null
+        : await transaction.applyRemoteChange(change);
+    if (record) {
+      changedRecords.push({entity: change.entity, record});
+    }
+    const syncError = syncErrors[changeKey];
+    if (syncError?.state === 'restoring') {
+      transaction.setValue(syncError.key, null);
+    }
+  }
+  await queueEvaluation(transaction, changedRecords);
+};
+
+const setValueIfChanged = (transaction, key, value) => {
+  if (transaction.getValue(key) !== value) {
+    transaction.setValue(key, value);
+  }
+};
+
+/** The cursor is stored with the last slice, so a kill only repeats the page. */
+const applyPage = async (database, {changes, cursor, hasMore}) => {
+  const slices = slicePage(changes);
+  const lastSlice = slices.pop();
+  for (const slice of slices) {
+    await database.runTransaction(transaction =>
+      applyChanges(transaction, slice),
+    );
+  }
+  await database.runTransaction(async transaction => {
+    if (lastSlice) {
+      await applyChanges(transaction, lastSlice);
+    }
+    setValueIfChanged(transaction, CURSOR_KEY, cursor);
+    if (!hasMore) {
+      setValueIfChanged(transaction, HAS_PULLED_KEY, true);
+    }
+  });
+};
+
+/**
+ * Pulls and stores every page after the cursor. Returns false if an epoch change ended the pull early.
+ * `onProgress({receivedCount, totalCount})` is called only for a pull of several pages.
+ */
+export const pullChanges = async ({database, http}, onProgress) => {
+  const startCursor = await database.runTransaction(
+    transaction => transaction.getValue(CURSOR_KEY) ?? 0,
+  );
+  let page = {cursor: startCursor, hasMore: true};
+  while (page.hasMore) {
+    page = await getChanges(http, page.cursor);
+    if (await storeEpoch(database, page.epoch)) {
+      return false;
+    }
+    await applyPage(database, page);
+    if (page.hasMore) {
+      const receivedCount = page.cursor - startCursor;
+      onProgress({
+        receivedCount,
+        totalCount: receivedCount + page.remainingCount,
+      });
+    }
+  }
+  return true;
+};

@@ -1,0 +1,53 @@
+import {DAY_COLLECTIONS} from '~/store/persistence/entities';
+import {openAccountStorage} from '~/store/persistence/deviceStorage';
+import {selectRecord} from '~/store/records/recordsSelectors';
+import {syncNow} from '~/store/sync/syncSlice';
+
+import {seedAccount} from './seedAccount';
+import {createSignedInPlatform, startApp, TEST_CREDENTIALS} from './startApp';
+
+/** Resolves to the stored values whose keys start with `prefix`, in key order. */
+export const readStoredValues = async (storage, prefix) => {
+  const keys = (await storage.getAllKeys()).filter(key =>
+    key.startsWith(prefix),
+  );
+  const texts = await Promise.all(keys.sort().map(key => storage.getItem(key)));
+  return texts.map(text => JSON.parse(text));
+};
+
+/**
+ * Starts the real store as one device of a memory `server`. `records` are first stored as unsent local changes.
+ * Pass a stopped device's `platform` to relaunch it.
+ */
+export const startDevice = async (
+  server,
+  {records, platform, isOnline = true, hasSocket = false, intercept} = {},
+) => {
+  const devicePlatform = platform ?? (await createSignedInPlatform());
+  if (records) {
+    await seedAccount(devicePlatform, records);
+  }
+  const network = server.createNetwork({hasSocket});
+  network.isOnline = isOnline;
+  network.intercept = intercept ?? network.intercept;
+  const {store, stop} = await startApp({platform: devicePlatform, network});
+  const storage = openAccountStorage(
+    devicePlatform,
+    TEST_CREDENTIALS.account.id,
+  );
+  return {
+    store,
+    stop,
+    network,
+    storage,
+    platform: devicePlatform,
+    dispatch: store.dispatch,
+    select: selector => selector(store.getState()),
+    sync: () => store.dispatch(syncNow()),
+    getRecord: (entity, id) => selectRecord(store.getState(), entity, id),
+    readEvents: async entity =>
+      (await readStoredValues(storage, 'day/')).flatMap(
+        day => day[DAY_COLLECTIONS[entity]],
+      ),
+  };
+};
