@@ -5,6 +5,7 @@ import {daysSlice} from './days/daysSlice';
 import {historySlice} from './history/historySlice';
 import {recordsSlice} from './records/recordsSlice';
 import {syncSlice} from './sync/syncSlice';
+import {sessionSlice} from './session/sessionSlice';
 import {valuesSlice} from './values/valuesSlice';
 
 const SLICES = [
@@ -13,6 +14,7 @@ const SLICES = [
   historySlice,
   recordsSlice,
   syncSlice,
+  sessionSlice,
   valuesSlice,
 ];
 

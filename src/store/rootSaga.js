@@ -3,18 +3,24 @@ import {all, call} from 'redux-saga/effects';
 import {authSaga} from './auth/authSaga';
 import {childrenSaga} from './children/childrenSaga';
 import {daysSaga} from './days/daysSaga';
+import {graphsSaga} from './graphs/graphsSaga';
 import {historySaga} from './history/historySaga';
 import {programSaga} from './program/programSaga';
 import {syncSaga} from './sync/syncSaga';
+import {quickFillSaga} from './quickFill/quickFillSaga';
+import {sessionSaga} from './session/sessionSaga';
 import {valuesSaga} from './values/valuesSaga';
 
 /** These run while an account is open. An uncaught error in one would stop them all. */
 const ACCOUNT_SAGAS = [
   childrenSaga,
   daysSaga,
+  graphsSaga,
   historySaga,
   programSaga,
   syncSaga,
+  quickFillSaga,
+  sessionSaga,
   valuesSaga,
 ];
 

@@ -1,0 +1,118 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useState} from 'react';
+import {useController, useForm} from 'react-hook-form';
+import {View} from 'react-native';
+
+import {Button} from '~/common/Button/Button';
+import {ChipGroup} from '~/common/Chip/ChipGroup';
+import {BottomSheet} from '~/common/Overlay/BottomSheet';
+import {DiscardDialog} from '~/common/Overlay/DiscardDialog';
+import {Text} from '~/common/Text/Text';
+import {ManageListsButton} from '~/components/QuickFill/ManageListsButton';
+import {useDeferredSignOut} from '~/hooks/useDeferredSignOut';
+import {t} from '~/localization';
+import {ABC_LISTS} from '~/services/quickFill';
+import {showErrorToast} from '~/utils/toast';
+
+import {abcSchema, getAbcFormValues} from './abcSchema';
+import {DurationField} from './DurationField';
+import {QuickFillField} from './QuickFillField';
+import {styles} from './styles';
+import {getTimerSec, useDurationTimer} from './useDurationTimer';
+
+const MAX_WIDTH = 780;
+const resolver = zodResolver(abcSchema);
+
+const INTENSITY_OPTIONS = [1, 2, 3].map(level => ({
+  value: level,
+  label: t('abc.intensityOption', {
+    level,
+    name: t(`teaching.intensities.${level}`),
+  }),
+}));
+
+const IntensityField = ({control}) => {
+  const {field} = useController({control, name: 'intensity'});
+  return (
+    <View style={styles.field}>
+      <Text variant="strong">{t('abc.intensity')}</Text>
+      <ChipGroup
+        label={t('abc.intensity')}
+        options={INTENSITY_OPTIONS}
+        value={field.value}
+        onChange={field.onChange}
+      />
+    </View>
+  );
+};
+
+/**
+ * Records a behavior, or with `initialValues` corrects one. `onSave(values)` resolves to {isSuccess}, and success
+ * calls `onClose`. `footerAction` goes beside Save, and `children` inside the sheet, for a dialog above it.
+ */
+export const AbcSheet = ({
+  initialValues,
+  footerAction,
+  onSave,
+  onClose,
+  children,
+}) => {
+  const form = useForm({
+    resolver,
+    defaultValues: getAbcFormValues(initialValues),
+  });
+  const {control} = form;
+  const {isDirty, isSubmitting} = form.formState;
+  const timer = useDurationTimer(form, !initialValues);
+  const [isDiscarding, setIsDiscarding] = useState(false);
+
+  useDeferredSignOut();
+
+  const submitForm = form.handleSubmit(
+    async values => {
+      const durationSec =
+        timer.startMs === null
+          ? values.durationSec
+          : getTimerSec(timer.startMs, Date.now());
+      if ((await onSave({...values, durationSec})).isSuccess) {
+        onClose();
+      }
+    },
+    errors => showErrorToast(Object.values(errors)[0].message),
+  );
+
+  return (
+    <BottomSheet
+      title={t('abc.title')}
+      maxWidth={MAX_WIDTH}
+      headerAction={<ManageListsButton initialList="behavior" />}
+      footer={
+        <>
+          {footerAction}
+          <Button
+            variant="primary"
+            label={t('common.save')}
+            isLoading={isSubmitting}
+            style={styles.save}
+            onPress={submitForm}
+          />
+        </>
+      }
+      onClose={() => (isDirty ? setIsDiscarding(true) : onClose())}>
+      {ABC_LISTS.map(list => (
+        <QuickFillField key={list} control={control} list={list} />
+      ))}
+      <View style={styles.measures}>
+        <IntensityField control={control} />
+        <DurationField control={control} timer={timer} />
+      </View>
+      {isDiscarding && (
+        <DiscardDialog
+          onDiscard={onClose}
+          onCancel={() => setIsDiscarding(false)}
+        />
+      )}
+      {children}
+    </BottomSheet>
+  );
+};

@@ -1,0 +1,16 @@
+export const abc = {
+  title: 'Behavior',
+  record: 'Record behavior',
+  saved: 'Behavior recorded.',
+  terms: {antecedent: 'Antecedent', consequence: 'Consequence'},
+  other: 'Other',
+  otherLabel: 'Other: {{label}}',
+  placeholder: 'Describe it in a few words',
+  behaviorRequired: 'Choose a behavior, or describe it under Other.',
+  intensity: 'Intensity',
+  intensityOption: '{{level}} {{name}}',
+  duration: 'Duration in seconds (optional)',
+  startTimer: 'Start timer',
+  stopTimer: 'Stop timer',
+  runningTimer: '{{time}} · Stop',
+};
