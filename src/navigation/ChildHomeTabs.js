@@ -1,6 +1,7 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 
 import {ChildTabBar} from '~/components/ChildHome/ChildTabBar';
+import {Graphs} from '~/components/Graphs/Graphs';
 import {useLayout} from '~/hooks/useLayout';
 
 import {ProgramStack} from './ProgramStack';
@@ -21,6 +22,7 @@ export const ChildHomeTabs = () => {
         tabBarPosition: isTablet ? 'left' : 'bottom',
       }}>
       <Tab.Screen name={TABS.program} component={ProgramStack} />
+      <Tab.Screen name={TABS.graphs} component={Graphs} />
     </Tab.Navigator>
   );
 };

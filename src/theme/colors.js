@@ -47,6 +47,15 @@ export const resultTones = {
   no_response: tones.neutral,
 };
 
+export const promptColors = {
+  independent: tones.green.fill,
+  gestural: tones.blue.fill,
+  verbal: tones.purple.text,
+  model: tones.amber.fill,
+  partial_physical: tones.red.fill,
+  full_physical: colors.textPrimary,
+};
+
 const DECORATIVE_TONES = [
   tones.accent,
   tones.blue,

@@ -1,15 +1,16 @@
 import {call, put, takeEvery} from 'redux-saga/effects';
 
+import {takeCommand} from '~/store/commands';
 import {runExclusive} from '~/store/persistence/persistenceSaga';
 
-import {dayLoaded, dayLoadFailed, dayRetained} from './daysSlice';
+import {dayLoaded, dayLoadFailed, dayRetained, readDay} from './daysSlice';
+
+const readStoredDay = ({childId, localDate}) =>
+  runExclusive(snapshot => snapshot.readDay(childId, localDate));
 
 function* loadDay({payload}) {
   try {
-    const day = yield call(runExclusive, snapshot =>
-      snapshot.readDay(payload.childId, payload.localDate),
-    );
-    yield put(dayLoaded(day));
+    yield put(dayLoaded(yield call(readStoredDay, payload)));
   } catch {
     yield put(dayLoadFailed(payload));
   }
@@ -17,4 +18,5 @@ function* loadDay({payload}) {
 
 export function* daysSaga() {
   yield takeEvery(dayRetained.type, loadDay);
+  yield takeCommand(readDay, readStoredDay);
 }

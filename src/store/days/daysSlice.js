@@ -1,7 +1,11 @@
 import {createSlice} from '@reduxjs/toolkit';
 
+import {createCommand} from '~/store/commands';
 import {transactionCommitted} from '~/store/persistence/actions';
 import {getDayKey} from '~/store/persistence/keys';
+
+/** Payload: {childId, localDate}. Resolves to the stored day without retaining it. */
+export const readDay = createCommand('days/read');
 
 const getEntryKey = ({childId, localDate}) => getDayKey(childId, localDate);
 

@@ -1,0 +1,63 @@
+import {useEffect, useRef, useState} from 'react';
+import {useDispatch} from 'react-redux';
+
+import {usePlatform} from '~/hooks/usePlatform';
+import {t} from '~/localization';
+import {isInRange} from '~/services/dateRange';
+import {readDay} from '~/store/days/daysSlice';
+import {showErrorToast} from '~/utils/toast';
+
+import {EXPORT_FORMATS, getExportFileName} from './exportFormats';
+
+/**
+ * Returns {shareExport(format), progress}. `progress` is {format, dayCount, totalDayCount} while a file is being made.
+ * Unmounting abandons the export.
+ */
+export const useExport = (source, dateRange) => {
+  const dispatch = useDispatch();
+  const platform = usePlatform();
+  const [progress, setProgress] = useState(null);
+  const controllerRef = useRef(null);
+
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  const createAndShareFile = async (format, signal) => {
+    const {mimeType, needsDay, createWriter} = EXPORT_FORMATS[format];
+    const writer = createWriter(source, dateRange);
+    const aggregates = source.aggregates.filter(
+      aggregate =>
+        isInRange(aggregate.localDate, dateRange) && needsDay(aggregate),
+    );
+    for (const [index, {childId, localDate}] of aggregates.entries()) {
+      setProgress({
+        format,
+        dayCount: index + 1,
+        totalDayCount: aggregates.length,
+      });
+      writer.addDay(await dispatch(readDay({childId, localDate})));
+      if (signal.aborted) {
+        return;
+      }
+    }
+    const name = getExportFileName(format, source.child, dateRange);
+    await platform.sharing.shareFile({
+      uri: await writer.writeFile(platform, name),
+      name,
+      mimeType,
+    });
+  };
+
+  const shareExport = async format => {
+    controllerRef.current = new AbortController();
+    setProgress({format, dayCount: 0, totalDayCount: 0});
+    try {
+      await createAndShareFile(format, controllerRef.current.signal);
+    } catch {
+      showErrorToast(t('dataExport.failed'));
+    } finally {
+      setProgress(null);
+    }
+  };
+
+  return {shareExport, progress};
+};

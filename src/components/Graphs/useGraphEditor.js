@@ -1,0 +1,54 @@
+import isMatch from 'lodash/isMatch';
+import pick from 'lodash/pick';
+import {useState} from 'react';
+import {useSelector} from 'react-redux';
+
+import {useCommand} from '~/hooks/useCommand';
+import {t} from '~/localization';
+import {saveGraphConfig} from '~/store/graphs/graphsActions';
+import {selectGraphConfigs} from '~/store/graphs/graphsSelectors';
+import {showToast} from '~/utils/toast';
+
+const DEFAULT_CONFIG = {
+  targetType: 'skill',
+  targetId: null,
+  metric: 'percent_correct',
+  range: '30d',
+  chartType: 'line',
+};
+
+/** Holds the graph on screen, and the saved graph that it was opened from. */
+export const useGraphEditor = childId => {
+  const savedConfigs = useSelector(state => selectGraphConfigs(state, childId));
+  const [storeConfig] = useCommand(saveGraphConfig);
+  const [config, setConfig] = useState(DEFAULT_CONFIG);
+  const [openedId, setOpenedId] = useState(null);
+  const openedConfig = savedConfigs.find(({id}) => id === openedId);
+
+  const saveConfig = async baseRecord => {
+    if (savedConfigs.some(savedConfig => isMatch(savedConfig, config))) {
+      showToast(t('graphs.alreadySaved'));
+      return;
+    }
+    const {isSuccess, result} = await storeConfig({...baseRecord, ...config});
+    if (isSuccess) {
+      setOpenedId(result.id);
+      showToast(t('graphs.saved'));
+    }
+  };
+
+  return {
+    config,
+    savedConfigs,
+    openedId,
+    hasUnsavedChanges:
+      openedConfig !== undefined && !isMatch(openedConfig, config),
+    changeConfig: fields => setConfig({...config, ...fields}),
+    openConfig: savedConfig => {
+      setConfig(pick(savedConfig, Object.keys(DEFAULT_CONFIG)));
+      setOpenedId(savedConfig.id);
+    },
+    saveAsNew: () => saveConfig({childId}),
+    saveChanges: () => saveConfig(openedConfig),
+  };
+};
