@@ -14,6 +14,8 @@ from cardlark.celery_app import create_celery_app
 from cardlark.database import build_sqlalchemy_url, db
 from cardlark.errors import register_error_handlers
 from cardlark.extensions import compress, jwt, limiter, mail, migrate, socketio
+from cardlark.reports import routes as report_routes
+from cardlark.reports.schemas import register_report_schemas
 from cardlark.sync import routes as sync_routes
 from cardlark.sync.commands import rotate_epoch
 from cardlark.sync.schemas import register_change_schemas
@@ -24,6 +26,7 @@ BLUEPRINTS = [
     health.blueprint,
     auth_routes.blueprint,
     sync_routes.blueprint,
+    report_routes.blueprint,
 ]
 
 
@@ -56,6 +59,7 @@ def create_app(environment_config: Mapping[str, Any]) -> Flask:
     api = app.extensions["api"] = Api(app)
     api.spec.components.security_scheme("bearerToken", {"type": "http", "scheme": "bearer"})
     register_change_schemas(api.spec)
+    register_report_schemas(api.spec)
     for blueprint in BLUEPRINTS:
         api.register_blueprint(blueprint)
     register_error_handlers(app)

@@ -8,9 +8,15 @@ from flask import Flask
 
 TASK_MODULES = [
     "cardlark.auth.tasks",
+    "cardlark.reports.tasks",
 ]
 
 BEAT_SCHEDULE = {
+    "send-due-reports": {
+        "task": "cardlark.reports.tasks.send_due_reports",
+        "schedule": timedelta(seconds=10),
+        "options": {"expires": 10},
+    },
     "delete-expired-credentials": {
         "task": "cardlark.auth.tasks.delete_expired_credentials",
         "schedule": timedelta(hours=1),
@@ -24,7 +30,7 @@ def create_celery_app(app: Flask) -> Celery:
             with app.app_context():
                 return self.run(*args, **kwargs)
 
-    celery_app = Celery(app.name, task_cls=AppContextTask, include=TASK_MODULES)
+    celery_app: Celery = Celery(app.name, task_cls=AppContextTask, include=TASK_MODULES)
     celery_app.conf.update(
         beat_schedule=BEAT_SCHEDULE,
         broker_connection_retry_on_startup=True,

@@ -24,6 +24,10 @@ MAIL_DEBUG = False  # smtplib's debug output includes message bodies, and so sig
 MAIL_SUPPRESS_SEND = False
 MAIL_TIMEOUT_SEC = 10
 
+REPORT_RETRY_DELAYS = [timedelta(seconds=15), timedelta(minutes=1), timedelta(minutes=5)]
+# Renewed for each recipient, so it must outlast one SMTP exchange in which every step is slow.
+REPORT_LEASE_DURATION = timedelta(minutes=3)
+
 COMPRESS_ALGORITHM = ["gzip"]
 COMPRESS_MIMETYPES = ["application/json"]
 COMPRESS_LEVEL = 4
@@ -36,3 +40,4 @@ RATELIMIT_IN_MEMORY_FALLBACK_ENABLED = True
 CODE_RATE_LIMIT_PER_EMAIL = "10 per hour"
 CODE_RATE_LIMIT_PER_ADDRESS = "60 per hour"
 VERIFY_RATE_LIMIT_PER_ADDRESS = "200 per hour"
+REPORT_RATE_LIMIT_PER_ACCOUNT = "100 per hour"

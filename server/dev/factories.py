@@ -157,3 +157,47 @@ def build_deletion(upsert: dict[str, Any]) -> dict[str, Any]:
         "localDate": upsert["payload"].get("localDate"),
     }
     return {**upsert, "op": "delete", "payload": payload}
+
+
+REPORT_ID = "66666666-6666-4666-8666-666666666666"
+CARD_LABELS = {
+    "cardId": CARD_ID,
+    "cardLabel": "Cow",
+    "skillId": SKILL_ID,
+    "skillName": "Farm animals",
+}
+DEFAULT_REPORT_EVENTS: dict[str, dict[str, Any]] = {
+    "session": {"type": "teaching", "endedAt": None, "instructorName": None, "notes": None},
+    "trial": {
+        **CARD_LABELS,
+        "sessionId": SESSION_ID,
+        "result": "correct",
+        "prompt": "independent",
+        "isCorrection": False,
+    },
+    "reinforcementEvent": {"reinforcer": "Bubbles"},
+    "abcEvent": {
+        "antecedent": "Demand placed",
+        "behavior": "Left the table",
+        "consequence": "",
+        "durationSec": 30,
+        "intensity": 1,
+    },
+    "statusChange": {
+        **CARD_LABELS,
+        "fromStatus": "in_training",
+        "toStatus": "acquired",
+        "setBy": "auto",
+    },
+}
+
+
+def build_report_event(entity: str, **fields: Any) -> dict[str, Any]:
+    time_fields = {"at": TIMESTAMP, "utcOffsetMin": -300}
+    return {"entity": entity, **time_fields, **DEFAULT_REPORT_EVENTS[entity], **fields}
+
+
+def build_report_request(**fields: Any) -> dict[str, Any]:
+    """Build the body of POST /reports/send."""
+    events = [build_report_event("trial")]
+    return {"id": REPORT_ID, "childId": CHILD_ID, "date": LOCAL_DATE, "events": events, **fields}

@@ -68,7 +68,7 @@ def parse_batch(body: object) -> list[Any]:
     try:
         return _batch_adapter.validate_python(body)["changes"]
     except ValidationError as error:
-        raise _convert_error(error, root_name="body") from None
+        raise convert_validation_error(error, root_name="body") from None
 
 
 def parse_change(item: object) -> Change | ApiError:
@@ -81,7 +81,7 @@ def parse_change(item: object) -> Change | ApiError:
             return ValidationFailedError({"op": [message]})
         change = adapter.validate_python(item)
     except ValidationError as error:
-        return _convert_error(error, root_name="change")
+        return convert_validation_error(error, root_name="change")
 
     if change["entity"] == "child" and change["payload"].get("childId") not in (None, change["id"]):
         return ValidationFailedError({"childId": ["Must equal the id of the deleted child."]})
@@ -93,7 +93,7 @@ def get_child_id(change: Change) -> str | None:
     return change["id"] if change["entity"] == "child" else change["payload"].get("childId")
 
 
-def _convert_error(error: ValidationError, root_name: str) -> ValidationFailedError:
+def convert_validation_error(error: ValidationError, root_name: str) -> ValidationFailedError:
     field_errors = defaultdict(list)
     for detail in error.errors(include_url=False, include_context=False, include_input=False):
         path = ".".join(map(str, detail["loc"])).removeprefix("payload.")

@@ -53,11 +53,14 @@ class PullResponseSchema(Schema):
     remaining_count = fields.Integer(required=True, data_key="remainingCount")
 
 
+def register_type_schema(spec: APISpec, name: str, pydantic_type: Any) -> None:
+    """Add `pydantic_type` as the component `name`, with the components that it refers to."""
+    schema = TypeAdapter(pydantic_type).json_schema(ref_template=REF_TEMPLATE)
+    for component_name, component in {**schema.pop("$defs"), name: schema}.items():
+        if component_name not in spec.components.schemas:
+            spec.components.schema(component_name, component)
+
+
 def register_change_schemas(spec: APISpec) -> None:
-    components: dict[str, Any] = {}
     for name, types in (("PushedChange", PUSHED_CHANGE_TYPES), ("PulledChange", CHANGE_TYPES)):
-        adapter: TypeAdapter[Any] = TypeAdapter(Union[tuple(types.values())])  # noqa: UP007
-        schema = adapter.json_schema(ref_template=REF_TEMPLATE)
-        components |= {**schema.pop("$defs"), name: schema}
-    for name, schema in components.items():
-        spec.components.schema(name, schema)
+        register_type_schema(spec, name, Union[tuple(types.values())])  # noqa: UP007
