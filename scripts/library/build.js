@@ -6,6 +6,7 @@ const {omit, pick, sortBy} = require('lodash');
 const {conceptPictures} = require('./concepts');
 const credits = require('./credits');
 const DOMAINS = require('./domains');
+const drawings = require('./drawings');
 const {writeFileAtomically, writeRecords} = require('./output/files');
 const {
   createImageSourcesModule,
@@ -40,7 +41,7 @@ const createCardRecords = skill =>
 
 const buildLibrary = async () => {
   const curriculum = loadCurriculum();
-  const pictures = [...conceptPictures];
+  const pictures = [...conceptPictures, ...drawings];
   const library = {
     credits,
     images: pictures.map(picture => pick(picture, 'name', 'label', 'source')),

@@ -1,4 +1,5 @@
 const {getLabel, getPictureNames, getWord} = require('./concepts');
+const {parseCards, parseTable, splitWords} = require('./skillTables');
 
 /**
  * Returns a function that turns a topic into a skill with one card per concept.
@@ -15,30 +16,39 @@ const createSkillFactory =
     level,
     description: note ? `${method} ${note}` : method,
     presentation,
-    cards: conceptIds.split(' ').map(conceptId => ({
+    cards: splitWords(conceptIds).map(conceptId => ({
       key: conceptId,
-      sdText: getSdText(getWord(conceptId)),
+      sdText: getSdText(getWord(conceptId), conceptId),
       targetResponse: getLabel(conceptId),
       imageRefs: getImageRefs(conceptId),
     })),
   });
 
-/** @param {object} sdTexts Maps each answer's concept id to its instruction. */
-const createQuestionCards = sdTexts =>
-  Object.entries(sdTexts).map(([conceptId, sdText]) => ({
+/** Returns a function that turns `{id, name, level, note, table}` into an instruction skill; see parseCards. */
+const createInstructionFactory =
+  ({domain, method}) =>
+  ({note, table, ...skill}) => ({
+    ...skill,
+    domain,
+    description: `${method} ${note}`,
+    presentation: 'instruction',
+    cards: parseCards(table),
+  });
+
+const getFirstPictureName = conceptId => getPictureNames(conceptId)[0];
+
+/** Parses rows of `conceptId | sdText | targetResponse`; the last cell defaults to the concept's label. */
+const parseConceptCards = table =>
+  parseTable(table).map(([conceptId, sdText, targetResponse]) => ({
     key: conceptId,
     sdText,
-    targetResponse: getLabel(conceptId),
+    targetResponse: targetResponse ?? getLabel(conceptId),
     imageRefs: getPictureNames(conceptId),
   }));
 
-/** @param {Array} rows `[key, sdText, targetResponse, conceptId?]` per card. */
-const createCardsFromRows = rows =>
-  rows.map(([key, sdText, targetResponse, conceptId]) => ({
-    key,
-    sdText,
-    targetResponse,
-    imageRefs: conceptId ? getPictureNames(conceptId) : [],
-  }));
-
-module.exports = {createCardsFromRows, createQuestionCards, createSkillFactory};
+module.exports = {
+  createInstructionFactory,
+  createSkillFactory,
+  getFirstPictureName,
+  parseConceptCards,
+};

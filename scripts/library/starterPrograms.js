@@ -3,35 +3,41 @@ module.exports = [
     id: 'first-steps',
     name: 'First steps',
     description:
-      'For a child who is new to table work or not yet using words. Matching, touching pictures and following simple directions.',
+      'For a child who is new to lessons or not yet using words. Asking for favorite things, copying you, matching and simple directions.',
     skillIds: [
+      'requesting-toys',
+      'attending-name',
+      'imitation-objects',
       'matching-animals',
-      'matching-food',
       'listening-one-step-directions',
-      'listening-clothes',
     ],
   },
   {
     id: 'first-words',
     name: 'First words',
     description:
-      'For a child who is starting to use words, signs or a speech device. Naming and finding everyday things.',
+      'For a child who is starting to use words, signs or a speech device. Asking for help, and finding and naming everyday things.',
     skillIds: [
+      'requesting-help',
+      'listening-clothes',
+      'listening-own-body',
       'naming-farm-animals',
       'naming-fruit',
-      'naming-clothes',
-      'listening-farm-animals',
+      'matching-colors',
     ],
   },
   {
     id: 'growing-language',
     name: 'Growing language',
-    description: 'For a child who knows many words and is ready for more.',
+    description:
+      'For a child who knows many words and is ready to put them together. Short sentences, actions, feelings, longer directions and taking turns.',
     skillIds: [
-      'naming-zoo-animals',
-      'naming-pets',
-      'listening-clothes',
-      'listening-one-step-directions',
+      'requesting-i-want',
+      'listening-two-step-directions',
+      'listening-function-everyday',
+      'naming-actions',
+      'naming-feelings',
+      'social-turns',
     ],
   },
 ];

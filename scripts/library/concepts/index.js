@@ -1,16 +1,19 @@
 const {groupBy} = require('lodash');
 
 const catalogPictures = require('./catalogPictures');
+const facePictures = require('./facePictures');
 const figurePictures = require('./figurePictures');
 const {getLabel, getWord} = require('./labels');
 
-const conceptPictures = [...figurePictures, ...catalogPictures].map(
-  picture => ({
-    ...picture,
-    name: `${picture.conceptId}_${picture.variant}`,
-    label: getLabel(picture.conceptId),
-  }),
-);
+const conceptPictures = [
+  ...figurePictures,
+  ...catalogPictures,
+  ...facePictures,
+].map(picture => ({
+  ...picture,
+  name: `${picture.conceptId}_${picture.variant}`,
+  label: getLabel(picture.conceptId),
+}));
 
 const picturesByConceptId = groupBy(conceptPictures, 'conceptId');
 

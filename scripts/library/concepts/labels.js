@@ -13,10 +13,21 @@ const IRREGULAR_WORDS = {
   yo_yo: 'yo-yo',
 };
 
+// prettier-ignore
+const PLURAL_CONCEPT_IDS = new Set([
+  'bags', 'ballet_shoes', 'beans', 'blueberries', 'bowling_pins', 'bricks',
+  'bubbles', 'cherries', 'chopsticks', 'fireworks', 'footprints', 'fries',
+  'glasses', 'gloves', 'goggles', 'grapes', 'headphones', 'lungs', 'maracas',
+  'music_notes', 'noodles', 'pancakes', 'pants', 'paw_prints', 'peas',
+  'scissors', 'shorts', 'socks', 'sunglasses', 'train_tracks',
+]);
+
+const isPlural = conceptId => PLURAL_CONCEPT_IDS.has(conceptId);
+
 /** Returns the concept's word as it is written inside a sentence. */
 const getWord = conceptId =>
   IRREGULAR_WORDS[conceptId] ?? conceptId.replaceAll('_', ' ');
 
 const getLabel = conceptId => upperFirst(getWord(conceptId));
 
-module.exports = {getLabel, getWord};
+module.exports = {getLabel, getWord, isPlural};

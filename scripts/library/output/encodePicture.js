@@ -6,7 +6,7 @@ const CONTENT_SIZE = IMAGE_SIZE - 2 * PADDING;
 const SVG_BASE_DENSITY = 72;
 const TRANSPARENT = {r: 0, g: 0, b: 0, alpha: 0};
 const CONTAIN = {fit: 'contain', background: TRANSPARENT};
-const WEBP_OPTIONS = {quality: 82, effort: 3};
+const WEBP_OPTIONS = {quality: 82, alphaQuality: 70};
 
 const loadSvg = async svg => {
   const input = Buffer.from(svg);

@@ -1,1 +1,10 @@
-module.exports = [...require('./directions'), ...require('./objects')];
+module.exports = [
+  ...require('./directions'),
+  ...require('./objects'),
+  ...require('./people'),
+  ...require('./specialized'),
+  ...require('./photos'),
+  ...require('./byFunction'),
+  ...require('./byFeature'),
+  ...require('./byClass'),
+];

@@ -1,5 +1,7 @@
-const {getPictureNames} = require('../../concepts');
-const {createSkillFactory} = require('../../conceptSkills');
+const {
+  createSkillFactory,
+  getFirstPictureName,
+} = require('../../conceptSkills');
 
 const MATCH_METHOD =
   'Point to the picture at the top, say the instruction, and let your child touch one of the pictures below. If they need help, point to the right one, then give less help each time. No talking is needed.';
@@ -7,7 +9,7 @@ const MATCH_METHOD =
 const MATCH_DEFAULTS = {domain: 'Matching', presentation: 'match'};
 
 // With a single picture, the sample and the target are identical.
-const getFirstPicture = conceptId => getPictureNames(conceptId).slice(0, 1);
+const getSingleImageRef = conceptId => [getFirstPictureName(conceptId)];
 
 module.exports = {
   MATCH_DEFAULTS,
@@ -16,13 +18,13 @@ module.exports = {
     ...MATCH_DEFAULTS,
     method: `${MATCH_METHOD} The two pictures are exactly the same.`,
     getSdText: () => 'Find the same.',
-    getImageRefs: getFirstPicture,
+    getImageRefs: getSingleImageRef,
   }),
   createSimilarSkill: createSkillFactory({
     ...MATCH_DEFAULTS,
     method: `${MATCH_METHOD} The choices look alike on purpose, so give your child time to check each one.`,
     getSdText: () => 'Look closely. Find the same.',
-    getImageRefs: getFirstPicture,
+    getImageRefs: getSingleImageRef,
   }),
   createSameKindSkill: createSkillFactory({
     ...MATCH_DEFAULTS,

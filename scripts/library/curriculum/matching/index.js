@@ -1,1 +1,5 @@
-module.exports = [...require('./pictures')];
+module.exports = [
+  ...require('./pictures'),
+  ...require('./attributes'),
+  ...require('./realObjects'),
+];
