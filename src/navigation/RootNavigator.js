@@ -2,10 +2,13 @@ import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useSelector} from 'react-redux';
 
+import {CardListForm} from '~/components/CardListForm/CardListForm';
 import {ChildForm} from '~/components/ChildForm/ChildForm';
 import {ChildScope} from '~/components/ChildHome/ChildScope';
 import {Children} from '~/components/Children/Children';
+import {Credits} from '~/components/Credits/Credits';
 import {SignIn} from '~/components/SignIn/SignIn';
+import {SkillForm} from '~/components/SkillForm/SkillForm';
 import {Startup} from '~/components/Startup/Startup';
 import {t} from '~/localization';
 import {selectAuthStatus} from '~/store/auth/authSlice';
@@ -54,8 +57,14 @@ export const RootNavigator = () => {
               options={NAVY_HEADER_OPTIONS}
             />
             <Stack.Screen name={ROUTES.childForm} component={ChildForm} />
+            <Stack.Screen name={ROUTES.credits} component={Credits} />
             <Stack.Group screenLayout={renderChildScope}>
               <Stack.Screen name={ROUTES.childHome} component={ChildHomeTabs} />
+              <Stack.Screen name={ROUTES.skillForm} component={SkillForm} />
+              <Stack.Screen
+                name={ROUTES.cardListForm}
+                component={CardListForm}
+              />
             </Stack.Group>
           </>
         )}

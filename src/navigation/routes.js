@@ -4,6 +4,9 @@ export const ROUTES = {
   children: 'Children',
   childForm: 'ChildForm',
   childHome: 'ChildHome',
+  skillForm: 'SkillForm',
+  cardListForm: 'CardListForm',
+  credits: 'Credits',
 };
 
 /** Tabs of Child Home. */
@@ -12,4 +15,11 @@ export const TABS = {
   session: 'Session',
   graphs: 'Graphs',
   reports: 'Reports',
+};
+
+/** Screens inside the Program tab. */
+export const PROGRAM_ROUTES = {
+  skills: 'Skills',
+  library: 'Library',
+  skillDetail: 'SkillDetail',
 };

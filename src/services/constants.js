@@ -21,6 +21,12 @@ export const DEFAULT_CHOICE_COUNT = 3;
 
 export const MAX_CARDS_PER_SKILL = 300;
 
+export const CARD_TEXT_LIMITS = {
+  sdText: 300,
+  targetResponse: 300,
+  displayText: 100,
+};
+
 export const DEFAULT_CRITERIA = {
   acquiredPct: 80,
   acquiredSessions: 2,

@@ -1,6 +1,9 @@
 import countBy from 'lodash/countBy';
 import filter from 'lodash/filter';
+import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
+
+import {foldText} from '~/utils/text';
 
 import {STATUSES} from './constants';
 
@@ -28,3 +31,13 @@ export const filterActiveRecords = (records, properties) =>
     'sortOrder',
     'id',
   ]);
+
+/** Returns the {skill, cards} entry of `skillId` in `program`, or undefined if the skill is archived or unknown. */
+export const findProgramEntry = (program, skillId) =>
+  program.find(({skill}) => skill.id === skillId);
+
+/** Returns {domain, entries} in order of first use. Domains that differ only in case or accents are one. */
+export const groupProgramByDomain = program =>
+  Object.values(groupBy(program, ({skill}) => foldText(skill.domain))).map(
+    entries => ({domain: entries[0].skill.domain, entries}),
+  );

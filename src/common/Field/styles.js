@@ -4,6 +4,7 @@ import {colors, fonts, radii, sizes, spacing} from '~/theme';
 
 export const styles = StyleSheet.create({
   field: {gap: spacing.xs},
+  chipField: {gap: spacing.sm},
   input: {
     minHeight: sizes.control,
     paddingHorizontal: spacing.lg - 2,

@@ -1,0 +1,50 @@
+const escapeRegExp = require('lodash/escapeRegExp');
+
+const {expect} = require('../support');
+
+/** Skill tiles and card rows are labelled "<name>, <details>". */
+const getNamedButton = (page, name) =>
+  page.getByRole('button', {name: new RegExp(`^${escapeRegExp(name)}, `)});
+
+const searchLibrary = (page, query) =>
+  page.getByRole('textbox', {name: 'Search skills and cards'}).fill(query);
+
+/** Starts and ends on Program. */
+const addLibrarySkill = async (page, name) => {
+  await page.getByRole('button', {name: 'Add from library'}).click();
+  await searchLibrary(page, name);
+  await getNamedButton(page, name).click();
+  await page.getByRole('button', {name: /^Add \d+ cards$/}).click();
+  await expect(getNamedButton(page, name)).toHaveAccessibleName(/program$/);
+  await page.getByRole('button', {name: 'Back', exact: true}).click();
+  await expect(getNamedButton(page, name)).toHaveAccessibleName(/not started$/);
+};
+
+/** Starts on Program and ends on the skill's cards. */
+const openSkill = async (page, name) => {
+  await getNamedButton(page, name).click();
+  await expect(page.getByRole('button', {name: 'Edit skill'})).toBeVisible();
+};
+
+const openCardMenu = async (page, label) => {
+  await getNamedButton(page, label).click();
+  await expect(page.getByRole('button', {name: 'Edit card'})).toBeVisible();
+};
+
+/** Starts and ends on the skill's cards. `status` is a label such as "Mastered". */
+const setCardStatus = async (page, label, status) => {
+  await openCardMenu(page, label);
+  const option = page.getByRole('radio', {name: status, exact: true});
+  await option.click();
+  await expect(option).toBeChecked();
+  await page.getByRole('button', {name: 'Close', exact: true}).click();
+};
+
+module.exports = {
+  addLibrarySkill,
+  getNamedButton,
+  openCardMenu,
+  openSkill,
+  searchLibrary,
+  setCardStatus,
+};

@@ -1,0 +1,81 @@
+import {StyleSheet, View} from 'react-native';
+
+import {CardThumbnail} from '~/common/Picture/CardThumbnail';
+import {Text} from '~/common/Text/Text';
+import {getCardLabel} from '~/services/program';
+import {colors, radii, spacing} from '~/theme';
+
+const MAX_GRID_LABEL_LENGTH = 14;
+
+/** A grid shows one short label a card, so it suits only cards that share their instruction or repeat the label in it. */
+const isGridSufficient = cards =>
+  cards.every(card => {
+    const label = getCardLabel(card);
+    return (
+      card.imageKey &&
+      label.length <= MAX_GRID_LABEL_LENGTH &&
+      (card.sdText === cards[0].sdText ||
+        card.sdText.toLowerCase().includes(label.toLowerCase()))
+    );
+  });
+
+const CardCell = ({card}) => (
+  <View role="listitem" style={styles.cell}>
+    <View style={styles.cellContent}>
+      <CardThumbnail card={card} size={76} />
+      <Text variant="caption" color={colors.textPrimary} style={styles.label}>
+        {getCardLabel(card)}
+      </Text>
+    </View>
+  </View>
+);
+
+const CardLine = ({card}) => (
+  <View role="listitem" style={styles.line}>
+    {Boolean(card.imageKey || card.displayText) && (
+      <CardThumbnail card={card} size={64} />
+    )}
+    <View style={styles.lineText}>
+      <Text variant="label">{card.sdText}</Text>
+      {card.targetResponse && (
+        <Text variant="caption">{card.targetResponse}</Text>
+      )}
+    </View>
+  </View>
+);
+
+/** Shows the content of `cards` that are not yet in a program. */
+export const CardPreviewList = ({cards}) => {
+  const isGrid = isGridSufficient(cards);
+  const Item = isGrid ? CardCell : CardLine;
+  return (
+    <View role="list" style={isGrid && styles.grid}>
+      {cards.map((card, index) => (
+        <Item key={index} card={card} />
+      ))}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  grid: {margin: -spacing.xs, flexDirection: 'row', flexWrap: 'wrap'},
+  cell: {width: `${100 / 3}%`, padding: spacing.xs},
+  cellContent: {
+    flexGrow: 1,
+    padding: spacing.xs,
+    paddingBottom: spacing.sm,
+    alignItems: 'center',
+    borderRadius: radii.control,
+    backgroundColor: colors.background,
+  },
+  label: {textAlign: 'center'},
+  line: {
+    paddingVertical: spacing.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+  lineText: {flex: 1},
+});

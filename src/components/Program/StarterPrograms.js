@@ -1,0 +1,93 @@
+import sumBy from 'lodash/sumBy';
+import {ScrollView, View} from 'react-native';
+
+import {Button} from '~/common/Button/Button';
+import {Heading, Text} from '~/common/Text/Text';
+import {SkillCover} from '~/components/Library/SkillCover';
+import {useChild} from '~/hooks/useChild';
+import {useCommand} from '~/hooks/useCommand';
+import {useLayout} from '~/hooks/useLayout';
+import {t} from '~/localization';
+import {getStarterPrograms} from '~/services/library';
+import {addLibrarySkills} from '~/store/program/programActions';
+import {colors, tones} from '~/theme';
+import {showToast} from '~/utils/toast';
+
+import {styles} from './styles';
+
+const COVER_TONES = [tones.green, tones.amber, tones.blue];
+
+const StarterTile = ({starterProgram, tone, isDisabled, onStart}) => {
+  const {hasTwoPanes} = useLayout();
+  const {name, description, skills} = starterProgram;
+  const cardCount = sumBy(skills, 'cards.length');
+  return (
+    <View style={[styles.starterTile, hasTwoPanes && styles.fill]}>
+      <SkillCover
+        cards={skills.flatMap(skill => skill.cards)}
+        tone={tone}
+        height={hasTwoPanes ? 148 : 96}
+      />
+      <View style={styles.starterBody}>
+        <View>
+          <Heading>{name}</Heading>
+          <Text variant="caption">
+            {t('program.starter.size', {
+              count: skills.length,
+              cards: t('teaching.cardCount', {count: cardCount}),
+            })}
+          </Text>
+        </View>
+        <Text>{description}</Text>
+        <Text variant="caption" style={styles.growing}>
+          {skills.map(skill => skill.name).join(' · ')}
+        </Text>
+        <Button
+          label={t('program.starter.start', {name})}
+          disabled={isDisabled}
+          onPress={onStart}
+        />
+      </View>
+    </View>
+  );
+};
+
+/** The empty state of Program. */
+export const StarterPrograms = () => {
+  const child = useChild();
+  const {gutter, hasTwoPanes} = useLayout();
+  const [addSkills, isAdding] = useCommand(addLibrarySkills);
+
+  const addStarterProgram = async ({name, skillIds}) => {
+    const {isSuccess} = await addSkills({
+      childId: child.id,
+      librarySkillIds: skillIds,
+    });
+    if (isSuccess) {
+      showToast(t('program.starter.added', {name}));
+    }
+  };
+
+  return (
+    <ScrollView
+      contentContainerStyle={[styles.starters, {paddingHorizontal: gutter}]}>
+      <View style={styles.starterIntroduction}>
+        <Heading variant="subtitle">
+          {t('program.starter.title', {name: child.firstName})}
+        </Heading>
+        <Text color={colors.textSecondary}>{t('program.starter.message')}</Text>
+      </View>
+      <View style={[styles.starterTiles, hasTwoPanes && styles.row]}>
+        {getStarterPrograms().map((starterProgram, index) => (
+          <StarterTile
+            key={starterProgram.id}
+            starterProgram={starterProgram}
+            tone={COVER_TONES[index % COVER_TONES.length]}
+            isDisabled={isAdding}
+            onStart={() => addStarterProgram(starterProgram)}
+          />
+        ))}
+      </View>
+    </ScrollView>
+  );
+};

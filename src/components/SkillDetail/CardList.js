@@ -1,0 +1,52 @@
+import {useCallback, useState} from 'react';
+import Animated, {useAnimatedRef} from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+
+import {useCommand} from '~/hooks/useCommand';
+import {moveCard} from '~/store/program/programActions';
+
+import {CardRow} from './CardRow';
+import {styles} from './styles';
+
+const getItemKey = ({card}) => card.id;
+
+/** The `items` of `useCardItems`. With `isSortable` they are all of the skill's cards, and each has a drag handle. */
+export const CardList = ({items, isSortable, header, onOpen}) => {
+  const scrollRef = useAnimatedRef();
+  const [storeMove] = useCommand(moveCard);
+  const [failedMoveCount, setFailedMoveCount] = useState(0);
+
+  const renderItem = useCallback(
+    ({item}) => <CardRow {...item} hasHandle={isSortable} onOpen={onOpen} />,
+    [isSortable, onOpen],
+  );
+  const saveDrop = async ({key, toIndex}) => {
+    const {isSuccess} = await storeMove({cardId: key, toIndex});
+    if (!isSuccess) {
+      setFailedMoveCount(count => count + 1);
+    }
+  };
+
+  return (
+    <Animated.ScrollView ref={scrollRef} contentContainerStyle={styles.list}>
+      {header}
+      <Sortable.Grid
+        // The grid keeps the dropped order, so a failed save remounts it in the stored one.
+        key={`${isSortable}/${failedMoveCount}`}
+        customHandle
+        data={items}
+        keyExtractor={getItemKey}
+        renderItem={renderItem}
+        sortEnabled={isSortable}
+        scrollableRef={scrollRef}
+        dragActivationDelay={0}
+        activeItemScale={1.02}
+        inactiveItemOpacity={1}
+        itemEntering={null}
+        itemExiting={null}
+        overDrag="vertical"
+        onDragEnd={saveDrop}
+      />
+    </Animated.ScrollView>
+  );
+};

@@ -1,0 +1,14 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useSelector} from 'react-redux';
+
+/**
+ * Like `useSelector`, but while the screen is covered it keeps its last value and does not run `selector`.
+ * A tab that derives data from the whole history then adds no work to each trial of a running session.
+ */
+export const useFocusedSelector = selector => {
+  const isFocused = useIsFocused();
+  return useSelector(
+    state => (isFocused ? selector(state) : null),
+    (previousValue, nextValue) => !isFocused || previousValue === nextValue,
+  );
+};

@@ -1,0 +1,43 @@
+export const cardListForm = {
+  title: 'Add a list of cards',
+  lineType: 'Each line is',
+  lineTypes: {
+    answer: 'An answer',
+    displayText: 'Text to show',
+    instruction: 'An instruction',
+  },
+  list: 'Cards, one on each line',
+  lineTypeHints: {
+    answer: 'What the child should say or touch.',
+    displayText: 'A letter, word or number that the child reads on the card.',
+    instruction: 'What you say. To add the answer, put it after a | sign.',
+  },
+  listPlaceholders: {
+    answer: 'Spoon\nCup\nBowl',
+    displayText: 'the\nand\nsee',
+    instruction: 'Clap your hands | Claps\nStand up | Stands up',
+  },
+  listRequired: 'Type or paste at least one line.',
+  lineTooLong:
+    'Line {{lineNumber}} is too long. Use {{max}} characters or fewer.',
+  lineWithoutInstruction:
+    'Line {{lineNumber}} has no instruction before its answer.',
+  tooManyLines:
+    'A skill holds up to {{max}} cards, so this one has room for {{freeCount}} more. This list has {{lineCount, number}}.',
+  instruction: 'What you say',
+  instructionHint: 'Write ___ where each line should go: “Touch the ___.”',
+  instructionRequired: 'Enter what you will say for these cards.',
+  defaultInstructions: {
+    picture: 'What is it?',
+    choice: 'Touch the ___.',
+    match: 'Find the same.',
+    instruction: 'Say ___.',
+  },
+  addPictures: 'Add library pictures',
+  addPicturesHint: 'Where the library has a picture with the same name.',
+  preview_one: '1 new card',
+  preview_other: '{{count}} new cards',
+  previewRemainder: 'And {{count}} more',
+  added_one: '1 card added',
+  added_other: '{{count}} cards added',
+};

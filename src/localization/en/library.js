@@ -1,0 +1,22 @@
+export const library = {
+  title: 'Library',
+  search: 'Search skills and cards',
+  domain: 'Domain',
+  level: 'Level',
+  anyLevel: 'Any level',
+  levels: {1: 'Beginner', 2: 'Intermediate', 3: 'Advanced'},
+  skillCount_one: '1 skill',
+  skillCount_other: '{{count, number}} skills',
+  matchCount_one: '1 of {{total}} cards matches',
+  matchCount_other: '{{count}} of {{total}} cards match',
+  picturesPerCard: 'Up to {{count}} pictures per card',
+  inProgram: 'In {{name}}’s program',
+  add_one: 'Add 1 card',
+  add_other: 'Add {{count}} cards',
+  added: '{{skill}} added to {{name}}’s program',
+  open: 'Open in program',
+  noResultsTitle: 'No skills found',
+  noResultsMessage:
+    'Try another word or fewer filters. You can also make your own skill in Program.',
+  showAll: 'Show all skills',
+};

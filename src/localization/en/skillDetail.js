@@ -1,0 +1,50 @@
+export const skillDetail = {
+  criteria_one: 'Mastered at {{percent}}% in 1 session',
+  criteria_other: 'Mastered at {{percent}}% in {{count}} sessions in a row',
+  editSkill: 'Edit skill',
+  addCard: 'Add card',
+  addList: 'Add a list',
+  teachingNotes: 'How to teach it',
+  filter: 'Filter by status',
+  filterOption: '{{label}} {{count}}',
+  needsReview: 'Needs review',
+  emptyTitle: 'No cards yet',
+  emptyMessage: 'Make one with a picture, or paste a list to add many at once.',
+  removedTitle: 'This skill was deleted',
+  removedMessage: 'Its past trials are still in Reports and Graphs.',
+  backToProgram: 'Back to Program',
+  instruction: 'You say: “{{text}}”',
+  menu: {
+    status: 'Status',
+    statusHints: {
+      auto: 'Cardlark updates this after each session. Choose a status to set it yourself.',
+      manual: 'Sessions won’t change this until you reset it to automatic.',
+    },
+    reviewHint:
+      'The last check was under the mastery level. Reopen the card to teach it again.',
+    reset: 'Reset to automatic',
+    reopen: 'Reopen',
+    order: 'Order',
+    position: 'Card {{number}} of {{cardCount}}',
+    moveUp: 'Move up',
+    moveDown: 'Move down',
+    edit: 'Edit card',
+    delete: 'Delete card',
+  },
+  confirmations: {
+    reopen: {
+      title: 'Teach “{{label}}” again?',
+      message:
+        'It goes back to In training, and only new sessions count toward mastery. Past trials stay in Reports and Graphs.',
+      confirm: 'Reopen',
+      done: 'Card reopened',
+    },
+    delete: {
+      title: 'Delete “{{label}}”?',
+      message:
+        'It leaves the program and future sessions. Past trials stay in Reports and Graphs.',
+      confirm: 'Delete',
+      done: 'Card deleted',
+    },
+  },
+};

@@ -1,0 +1,37 @@
+export const skillForm = {
+  addTitle: 'New skill',
+  editTitle: 'Edit skill',
+  name: 'Name',
+  nameRequired: 'Enter a name for this skill.',
+  namePlaceholder: 'Family members',
+  domain: 'Domain',
+  domainHint: 'The group it appears under. Choose one, or type your own.',
+  domainRequired: 'Choose a domain, or type one.',
+  domainSuggestions: 'Suggested domains',
+  description: 'Description',
+  descriptionHint: 'How to teach it, so that everyone does it the same way.',
+  presentation: 'What the child sees',
+  presentations: {
+    picture: 'One picture',
+    choice: 'A choice',
+    match: 'Matching',
+    instruction: 'Instruction only',
+  },
+  presentationHints: {
+    picture: 'One picture or word fills the card, and you score the answer.',
+    choice: 'The child touches the right card among others from this skill.',
+    match: 'The child sees a sample and touches the card that goes with it.',
+    instruction:
+      'Nothing to look at. The card tells you what to say and what to expect.',
+  },
+  choiceCount: 'Cards to choose from',
+  choiceCountHint: 'How many cards the child chooses from. Fewer is easier.',
+  criteria: 'Mastery criteria',
+  override: 'Use different criteria for this skill',
+  overrideHint: 'When this is off, {{name}}’s usual criteria apply.',
+  delete: 'Delete skill',
+  deleteTitle: 'Delete {{name}}?',
+  deleteMessage:
+    'The skill and its cards leave the program. Past trials stay in Reports and Graphs.',
+  deleted: 'Skill deleted',
+};
