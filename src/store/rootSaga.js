@@ -8,6 +8,7 @@ import {historySaga} from './history/historySaga';
 import {programSaga} from './program/programSaga';
 import {syncSaga} from './sync/syncSaga';
 import {quickFillSaga} from './quickFill/quickFillSaga';
+import {reportsSaga} from './reports/reportsSaga';
 import {sessionSaga} from './session/sessionSaga';
 import {valuesSaga} from './values/valuesSaga';
 
@@ -20,6 +21,7 @@ const ACCOUNT_SAGAS = [
   programSaga,
   syncSaga,
   quickFillSaga,
+  reportsSaga,
   sessionSaga,
   valuesSaga,
 ];

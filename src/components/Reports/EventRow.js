@@ -1,0 +1,79 @@
+import Check from 'lucide-react-native/icons/check';
+import Flag from 'lucide-react-native/icons/flag';
+import Gift from 'lucide-react-native/icons/gift';
+import Minus from 'lucide-react-native/icons/minus';
+import Pencil from 'lucide-react-native/icons/pencil';
+import X from 'lucide-react-native/icons/x';
+import {memo} from 'react';
+import {View} from 'react-native';
+
+import {STATUS_ICONS, StatusBadge} from '~/common/Badge/StatusBadge';
+import {IconCircle} from '~/common/IconCircle/IconCircle';
+import {Text} from '~/common/Text/Text';
+import {Touchable} from '~/common/Touchable/Touchable';
+import {useLayout} from '~/hooks/useLayout';
+import {t} from '~/localization';
+import {colors, MAX_FONT_SCALE, resultTones, statusTones, tones} from '~/theme';
+import {formatRecordedTime, formatUtcOffset} from '~/utils/recordedTime';
+
+import {describeEvent} from './eventText';
+import {styles} from './styles';
+
+const TIME_WIDTH = 80;
+const RESULT_ICONS = {correct: Check, incorrect: X, no_response: Minus};
+
+const getSymbol = ({entity, result, toStatus}) => {
+  switch (entity) {
+    case 'trial':
+      return {icon: RESULT_ICONS[result], tone: resultTones[result]};
+    case 'statusChange':
+      return {icon: STATUS_ICONS[toStatus], tone: statusTones[toStatus]};
+    case 'abcEvent':
+      return {icon: Flag, tone: tones.accent};
+    default:
+      return {icon: Gift, tone: tones.amber};
+  }
+};
+
+/** One event. Pressing any but a status change calls `onSelect(event)`. */
+export const EventRow = memo(({event, showsUtcOffset, onSelect}) => {
+  const {isTablet, fontScale} = useLayout();
+  const {title, detail} = describeEvent(event);
+  const time = showsUtcOffset
+    ? `${formatRecordedTime(event)} ${formatUtcOffset(event.utcOffsetMin)}`
+    : formatRecordedTime(event);
+  const timeWidth = TIME_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+
+  const content = (
+    <>
+      {isTablet && (
+        <Text variant="caption" style={{width: timeWidth}}>
+          {time}
+        </Text>
+      )}
+      <IconCircle {...getSymbol(event)} />
+      <View style={styles.fill}>
+        <Text style={styles.rowTitle}>{title}</Text>
+        <Text variant="caption">
+          {isTablet ? detail : `${time} · ${detail}`}
+        </Text>
+      </View>
+    </>
+  );
+
+  return event.entity === 'statusChange' ? (
+    <View accessible style={styles.eventRow}>
+      {content}
+      {isTablet && <StatusBadge status={event.toStatus} />}
+    </View>
+  ) : (
+    <Touchable
+      aria-label={`${title}, ${detail}, ${time}`}
+      accessibilityHint={t('reports.events.editHint')}
+      style={styles.eventRow}
+      onPress={() => onSelect(event)}>
+      {content}
+      <Pencil size={16} color={colors.controlOff} />
+    </Touchable>
+  );
+});

@@ -1,0 +1,58 @@
+import chunk from 'lodash/chunk';
+import {View} from 'react-native';
+
+import {Text} from '~/common/Text/Text';
+import {useLayout} from '~/hooks/useLayout';
+import {t} from '~/localization';
+
+import {styles} from './styles';
+
+const formatCount = value => t('reports.totals.number', {value});
+
+const formatIndependentPercent = ({independentCorrectCount, trialCount}) =>
+  trialCount === 0
+    ? t('reports.totals.noValue')
+    : t('reports.totals.percent', {
+        value: Math.round((independentCorrectCount * 100) / trialCount),
+      });
+
+const listTotals = summary => [
+  {
+    value: formatCount(summary.totalTrialCount),
+    label:
+      summary.totalTrialCount === 1
+        ? t('reports.totals.singleTrial')
+        : t('reports.totals.trials', {count: summary.sessionCount}),
+  },
+  {
+    value: formatIndependentPercent(summary.counts),
+    label: t('reports.totals.independent'),
+  },
+  {
+    value: formatCount(summary.reinforcerCount),
+    label: t('reports.totals.reinforcers', {count: summary.reinforcerCount}),
+  },
+  {
+    value: formatCount(summary.behaviorCount),
+    label: t('reports.totals.behaviors', {count: summary.behaviorCount}),
+  },
+];
+
+export const Totals = ({summary}) => {
+  const {isTablet} = useLayout();
+  return chunk(listTotals(summary), isTablet ? 4 : 2).map((totals, index) => (
+    <View key={index} style={styles.totals}>
+      {totals.map(({value, label}) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${value} ${label}`}
+          style={styles.total}>
+          <Text variant="subtitle">{value}</Text>
+          <Text variant="caption">{label}</Text>
+        </View>
+      ))}
+    </View>
+  ));
+};
