@@ -1,5 +1,6 @@
 const {expect} = require('@playwright/test');
 
+const {requestCode, submitCode} = require('../steps/signIn');
 const {listMessages, readSignInCode} = require('./mailbox');
 
 /** Opens the app and signs in with the emailed code. Ends on Children. */
@@ -7,12 +8,10 @@ const signIn = async (page, email) => {
   const previousMessages = await listMessages(email);
 
   await page.goto('/');
-  await page.getByRole('textbox', {name: 'Email', exact: true}).fill(email);
-  await page.getByRole('button', {name: 'Send code'}).click();
+  await requestCode(page, email);
 
   const code = await readSignInCode(email, previousMessages.length + 1);
-  await page.getByRole('textbox', {name: '6-digit code'}).fill(code);
-  await page.getByRole('button', {name: 'Sign in', exact: true}).click();
+  await submitCode(page, code);
   await expect(
     page.getByRole('heading', {name: 'Children', exact: true}),
   ).toBeVisible();
