@@ -7,9 +7,11 @@ import {ChildForm} from '~/components/ChildForm/ChildForm';
 import {ChildScope} from '~/components/ChildHome/ChildScope';
 import {Children} from '~/components/Children/Children';
 import {Credits} from '~/components/Credits/Credits';
+import {Settings} from '~/components/Settings/Settings';
 import {SignIn} from '~/components/SignIn/SignIn';
 import {SkillForm} from '~/components/SkillForm/SkillForm';
 import {Startup} from '~/components/Startup/Startup';
+import {SyncStatus} from '~/components/SyncStatus/SyncStatus';
 import {t} from '~/localization';
 import {selectAuthStatus} from '~/store/auth/authSlice';
 import {colors} from '~/theme';
@@ -57,6 +59,8 @@ export const RootNavigator = () => {
               options={NAVY_HEADER_OPTIONS}
             />
             <Stack.Screen name={ROUTES.childForm} component={ChildForm} />
+            <Stack.Screen name={ROUTES.settings} component={Settings} />
+            <Stack.Screen name={ROUTES.syncStatus} component={SyncStatus} />
             <Stack.Screen name={ROUTES.credits} component={Credits} />
             <Stack.Group screenLayout={renderChildScope}>
               <Stack.Screen name={ROUTES.childHome} component={ChildHomeTabs} />

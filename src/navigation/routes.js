@@ -7,6 +7,8 @@ export const ROUTES = {
   cardForm: 'CardForm',
   skillForm: 'SkillForm',
   cardListForm: 'CardListForm',
+  settings: 'Settings',
+  syncStatus: 'SyncStatus',
   credits: 'Credits',
 };
 

@@ -8,6 +8,7 @@ import {View} from 'react-native';
 import {Avatar} from '~/common/Avatar/Avatar';
 import {Text} from '~/common/Text/Text';
 import {Touchable} from '~/common/Touchable/Touchable';
+import {SyncIndicator} from '~/components/SyncStatus/SyncIndicator';
 import {useChild} from '~/hooks/useChild';
 import {useLayout} from '~/hooks/useLayout';
 import {t} from '~/localization';
@@ -80,6 +81,7 @@ const Rail = ({state, navigation, insets}) => {
         style={styles.railTabs}
         itemStyle={styles.railItem}
       />
+      <SyncIndicator style={styles.railSync} />
       <NavigationItem
         icon={Users}
         label={t('children.title')}

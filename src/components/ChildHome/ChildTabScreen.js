@@ -7,6 +7,7 @@ import {IconButton} from '~/common/Button/IconButton';
 import {ScreenHeader} from '~/common/Screen/ScreenHeader';
 import {TabScreen} from '~/common/Screen/TabScreen';
 import {Heading, Text} from '~/common/Text/Text';
+import {SyncIndicator} from '~/components/SyncStatus/SyncIndicator';
 import {useChild} from '~/hooks/useChild';
 import {useLayout} from '~/hooks/useLayout';
 import {useTodayTrialCount} from '~/hooks/useTodayTrialCount';
@@ -32,6 +33,7 @@ const PhoneHeader = ({child, subtitle, actions}) => {
           <Heading numberOfLines={1}>{child.firstName}</Heading>
           <Text variant="caption">{subtitle}</Text>
         </View>
+        <SyncIndicator isOnLight style={styles.phoneSync} />
       </View>
       {actions && <View style={styles.phoneActions}>{actions}</View>}
     </>

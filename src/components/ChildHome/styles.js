@@ -24,6 +24,8 @@ export const styles = StyleSheet.create({
   },
   railTabs: {flex: 1, gap: spacing.sm},
   railItem: {minHeight: 68},
+  railSync: {minHeight: 60, paddingHorizontal: 0},
+  phoneSync: {minWidth: 64, marginHorizontal: spacing.sm},
   bottomBar: {
     paddingTop: spacing.sm,
     flexDirection: 'row',

@@ -11,10 +11,16 @@ import {useLayout} from '~/hooks/useLayout';
 import {t} from '~/localization';
 import {ROUTES} from '~/navigation/routes';
 import {selectChildren} from '~/store/records/recordsSelectors';
+import {
+  selectHasPulled,
+  selectSyncFailureReason,
+} from '~/store/sync/syncSelectors';
 import {spacing} from '~/theme';
 
 import {AppBar} from './AppBar';
 import {ChildTile} from './ChildTile';
+import {DownloadNotice} from './DownloadNotice';
+import {FirstDownload} from './FirstDownload';
 import {styles} from './styles';
 
 const MIN_TILE_WIDTH = 340;
@@ -23,6 +29,10 @@ const EDGES = ['right', 'bottom', 'left'];
 export const Children = ({navigation}) => {
   const {width, gutter} = useLayout();
   const children = useSelector(selectChildren);
+  const hasPulled = useSelector(selectHasPulled);
+  const failureReason = useSelector(selectSyncFailureReason);
+  const isAwaitingChildren =
+    children.length === 0 && !hasPulled && !failureReason;
   const columnCount = Math.max(1, Math.floor(width / MIN_TILE_WIDTH));
   const addButton = (
     <Button
@@ -42,14 +52,17 @@ export const Children = ({navigation}) => {
           subtitle={children.length > 0 ? t('children.subtitle') : undefined}>
           {children.length > 0 && addButton}
         </ScreenHeader>
-        {children.length === 0 ? (
+        {!hasPulled && !isAwaitingChildren && <DownloadNotice />}
+        {isAwaitingChildren && <FirstDownload />}
+        {!isAwaitingChildren && children.length === 0 && (
           <EmptyState
             illustration={<CardFan />}
             title={t('children.emptyTitle')}
             message={t('children.emptyMessage')}>
             {addButton}
           </EmptyState>
-        ) : (
+        )}
+        {children.length > 0 && (
           <ScrollView
             contentContainerStyle={[
               styles.grid,
