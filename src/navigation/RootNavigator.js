@@ -8,6 +8,7 @@ import {ChildScope} from '~/components/ChildHome/ChildScope';
 import {Children} from '~/components/Children/Children';
 import {Credits} from '~/components/Credits/Credits';
 import {Settings} from '~/components/Settings/Settings';
+import {Session} from '~/components/Session/Session';
 import {SignIn} from '~/components/SignIn/SignIn';
 import {SkillForm} from '~/components/SkillForm/SkillForm';
 import {Startup} from '~/components/Startup/Startup';
@@ -64,6 +65,7 @@ export const RootNavigator = () => {
             <Stack.Screen name={ROUTES.credits} component={Credits} />
             <Stack.Group screenLayout={renderChildScope}>
               <Stack.Screen name={ROUTES.childHome} component={ChildHomeTabs} />
+              <Stack.Screen name={ROUTES.session} component={Session} />
               <Stack.Screen name={ROUTES.skillForm} component={SkillForm} />
               <Stack.Screen
                 name={ROUTES.cardListForm}

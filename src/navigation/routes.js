@@ -4,6 +4,7 @@ export const ROUTES = {
   children: 'Children',
   childForm: 'ChildForm',
   childHome: 'ChildHome',
+  session: 'RunningSession',
   cardForm: 'CardForm',
   skillForm: 'SkillForm',
   cardListForm: 'CardListForm',

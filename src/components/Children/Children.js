@@ -7,6 +7,7 @@ import {CardFan} from '~/common/EmptyState/CardFan';
 import {EmptyState} from '~/common/EmptyState/EmptyState';
 import {Screen} from '~/common/Screen/Screen';
 import {ScreenHeader} from '~/common/Screen/ScreenHeader';
+import {InterruptedSessionPrompt} from '~/components/Session/InterruptedSessionDialog';
 import {useLayout} from '~/hooks/useLayout';
 import {t} from '~/localization';
 import {ROUTES} from '~/navigation/routes';
@@ -86,6 +87,7 @@ export const Children = ({navigation}) => {
           </ScrollView>
         )}
       </Screen>
+      <InterruptedSessionPrompt />
     </>
   );
 };

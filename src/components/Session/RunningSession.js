@@ -1,0 +1,188 @@
+import Flag from 'lucide-react-native/icons/flag';
+import Gift from 'lucide-react-native/icons/gift';
+import {useMemo, useState} from 'react';
+
+import {ConfirmDialog} from '~/common/Overlay/ConfirmDialog';
+import {AbcSheet} from '~/components/AbcSheet/AbcSheet';
+import {useAndroidBack} from '~/hooks/useAndroidBack';
+import {useCommand} from '~/hooks/useCommand';
+import {t} from '~/localization';
+import {getSessionFeedback} from '~/services/sessionView';
+import {
+  endSession,
+  recordAbcEvent,
+  recordReinforcer,
+  skipCard,
+} from '~/store/session/sessionActions';
+import {tones} from '~/theme';
+
+import {ActionButtons} from './ActionButtons';
+import {FeedbackBanner} from './FeedbackBanner';
+import {InstructionRow} from './InstructionRow';
+import {PicturePreloader} from './PicturePreloader';
+import {PromptSelector} from './PromptSelector';
+import {ReinforcerSheet} from './ReinforcerSheet';
+import {SessionFrame} from './SessionFrame';
+import {SessionStatus} from './SessionStatus';
+import {Stage} from './Stage';
+import {EndButton, PauseButton, UndoButton} from './TopBarButtons';
+import {TrialProgress} from './TrialProgress';
+import {useConfirmation} from './useConfirmation';
+import {useKeepAwake} from './useKeepAwake';
+import {usePause} from './usePause';
+import {useScoring} from './useScoring';
+import {useTurn} from './useTurn';
+
+const EndDialog = ({isEarly, onCancel}) => {
+  const [runEnd, isEnding] = useCommand(endSession);
+  return (
+    <ConfirmDialog
+      title={t('session.endTitle')}
+      message={t(isEarly ? 'session.endEarlyMessage' : 'session.endMessage')}
+      confirmLabel={t('session.end')}
+      cancelLabel={t('session.keepGoing')}
+      isLoading={isEnding}
+      onConfirm={() => runEnd()}
+      onCancel={onCancel}
+    />
+  );
+};
+
+export const RunningSession = ({records, skips}) => {
+  const {session, trials} = records;
+  const turn = useTurn(records, skips);
+  const feedback = useMemo(() => getSessionFeedback(records), [records]);
+  const [confirmation, showConfirmation] = useConfirmation();
+  const scoring = useScoring(turn, showConfirmation);
+  const [isPaused, setPaused] = usePause(session);
+  const [runSkip] = useCommand(skipCard);
+  const [runRecordReinforcer] = useCommand(recordReinforcer);
+  const [runRecordBehavior] = useCommand(recordAbcEvent);
+  const [overlay, setOverlay] = useState(null);
+  const isIdle = isPaused || !turn;
+
+  const closeOverlay = () => setOverlay(null);
+  const confirmEnd = () => setOverlay({type: 'end'});
+  const openReinforcers = () => setOverlay({type: 'reinforcer'});
+  const openBehavior = () => {
+    setOverlay({type: 'behavior', wasPaused: isPaused});
+    setPaused(true);
+  };
+  const closeBehavior = () => {
+    closeOverlay();
+    setPaused(overlay.wasPaused);
+  };
+  const saveReinforcer = async text => {
+    const outcome = await runRecordReinforcer(text);
+    if (outcome.isSuccess) {
+      closeOverlay();
+      showConfirmation({label: text, icon: Gift, tone: tones.amber});
+    }
+    return outcome;
+  };
+  const saveBehavior = async values => {
+    const outcome = await runRecordBehavior({
+      ...values,
+      childId: session.childId,
+      isInSession: true,
+    });
+    if (outcome.isSuccess) {
+      showConfirmation({label: values.behavior, icon: Flag, tone: tones.blue});
+    }
+    return outcome;
+  };
+
+  useKeepAwake();
+  useAndroidBack(confirmEnd);
+
+  return (
+    <>
+      <SessionFrame
+        leading={
+          <>
+            <EndButton onPress={confirmEnd} />
+            <SessionStatus
+              session={session}
+              trialCount={trials.length}
+              confirmation={confirmation}
+            />
+          </>
+        }
+        trailing={
+          <>
+            <UndoButton
+              deadlineMs={scoring.undoDeadlineMs}
+              isDisabled={scoring.isLocked}
+              onPress={scoring.undoLastTrial}
+            />
+            <PauseButton
+              isDisabled={isPaused}
+              onPress={() => setPaused(true)}
+            />
+          </>
+        }
+        banner={
+          feedback && (
+            <FeedbackBanner
+              feedback={feedback}
+              session={session}
+              onRepeat={saveReinforcer}
+              onChoose={openReinforcers}
+            />
+          )
+        }
+        progress={turn && <TrialProgress progress={turn.progress} />}
+        stage={
+          <Stage
+            turn={turn}
+            isPaused={isPaused}
+            isLocked={scoring.isLocked}
+            onSelect={scoring.scoreTouch}
+            onResume={() => setPaused(false)}
+          />
+        }
+        renderInstruction={progress =>
+          turn && (
+            <InstructionRow
+              turn={turn}
+              isDisabled={isPaused}
+              onSkip={() => runSkip(turn.cardId)}>
+              {progress}
+            </InstructionRow>
+          )
+        }>
+        <PromptSelector
+          isBaseline={session.type === 'baseline'}
+          prompt={scoring.prompt}
+          lastPrompt={turn?.lastPrompt}
+          isDisabled={isIdle}
+          onChange={scoring.selectPrompt}
+        />
+        <ActionButtons
+          prompt={scoring.prompt}
+          isScoringDisabled={isIdle || scoring.isLocked}
+          onScore={scoring.scoreTurn}
+          onBehavior={openBehavior}
+          onReinforcer={openReinforcers}
+        />
+      </SessionFrame>
+      {turn?.upcomingImageKeys.map((imageKey, index) => (
+        <PicturePreloader key={index} imageKey={imageKey} />
+      ))}
+      {overlay?.type === 'end' && (
+        <EndDialog
+          isEarly={
+            session.type === 'teaching' && turn?.progress.isComplete === false
+          }
+          onCancel={closeOverlay}
+        />
+      )}
+      {overlay?.type === 'reinforcer' && (
+        <ReinforcerSheet onRecord={saveReinforcer} onClose={closeOverlay} />
+      )}
+      {overlay?.type === 'behavior' && (
+        <AbcSheet onSave={saveBehavior} onClose={closeBehavior} />
+      )}
+    </>
+  );
+};

@@ -1,0 +1,93 @@
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import {useEffect, useState} from 'react';
+
+import {useCommand} from '~/hooks/useCommand';
+import {t} from '~/localization';
+import {createTrialFields} from '~/services/sessionView';
+import {recordTrial, undoTrial} from '~/store/session/sessionActions';
+import {resultTones, tones} from '~/theme';
+
+import {RESULT_ICONS} from './resultIcons';
+
+const DOUBLE_TAP_LOCK_MS = 250;
+const UNDO_WINDOW_MS = 10_000;
+
+const getDefaultPrompt = turn => {
+  if (turn?.step !== 'prompted') {
+    return 'independent';
+  }
+  if (turn.lastPrompt !== 'independent') {
+    return turn.lastPrompt;
+  }
+  return turn.stimulus.options.length > 0 ? 'gestural' : 'model';
+};
+
+/** Scores `turn` with the selected prompt, and undoes the last trial. `isLocked` holds for a moment after each tap. */
+export const useScoring = (turn, showConfirmation) => {
+  const [runRecord, isRecording] = useCommand(recordTrial);
+  const [runUndo, isUndoing] = useCommand(undoTrial);
+  const [isDebouncing, setIsDebouncing] = useState(false);
+  const [selection, setSelection] = useState(null);
+  const [lastTrial, setLastTrial] = useState(null);
+  const prompt =
+    turn && selection?.turnIndex === turn.index
+      ? selection.prompt
+      : getDefaultPrompt(turn);
+
+  useEffect(() => {
+    if (!isDebouncing) {
+      return undefined;
+    }
+    const timeoutId = setTimeout(
+      () => setIsDebouncing(false),
+      DOUBLE_TAP_LOCK_MS,
+    );
+    return () => clearTimeout(timeoutId);
+  }, [isDebouncing]);
+
+  const scoreTurn = async (result, selectedIndex) => {
+    setIsDebouncing(true);
+    const {isSuccess, result: receipt} = await runRecord(
+      createTrialFields(turn, {result, prompt, selectedIndex}),
+    );
+    if (isSuccess) {
+      setLastTrial({
+        receipt,
+        turnIndex: turn.index,
+        undoDeadlineMs: Date.now() + UNDO_WINDOW_MS,
+      });
+      showConfirmation({
+        label: t(`teaching.results.${result}`),
+        icon: RESULT_ICONS[result],
+        tone: resultTones[result],
+      });
+    }
+  };
+
+  const undoLastTrial = async () => {
+    const {receipt, turnIndex} = lastTrial;
+    if ((await runUndo(receipt)).isSuccess) {
+      setSelection({turnIndex, prompt: receipt.trial.prompt});
+      setLastTrial(null);
+      showConfirmation({
+        label: t('session.undone'),
+        icon: Undo2,
+        tone: tones.neutral,
+      });
+    }
+  };
+
+  return {
+    prompt,
+    isLocked: isDebouncing || isRecording || isUndoing,
+    undoDeadlineMs: lastTrial?.undoDeadlineMs ?? 0,
+    selectPrompt: level => setSelection({turnIndex: turn.index, prompt: level}),
+    scoreTurn,
+    scoreTouch: index =>
+      scoreTurn(
+        index === turn.stimulus.targetIndex ? 'correct' : 'incorrect',
+        index,
+      ),
+    undoLastTrial,
+  };
+};

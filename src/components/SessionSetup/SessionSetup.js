@@ -1,0 +1,102 @@
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import Flag from 'lucide-react-native/icons/flag';
+import {useState} from 'react';
+import {useSelector} from 'react-redux';
+
+import {Button} from '~/common/Button/Button';
+import {IconButton} from '~/common/Button/IconButton';
+import {CardFan} from '~/common/EmptyState/CardFan';
+import {EmptyState} from '~/common/EmptyState/EmptyState';
+import {AbcSheet} from '~/components/AbcSheet/AbcSheet';
+import {ChildTabScreen} from '~/components/ChildHome/ChildTabScreen';
+import {useChild} from '~/hooks/useChild';
+import {useCommand} from '~/hooks/useCommand';
+import {useLayout} from '~/hooks/useLayout';
+import {t} from '~/localization';
+import {TABS} from '~/navigation/routes';
+import {selectProgram} from '~/store/records/recordsSelectors';
+import {recordAbcEvent} from '~/store/session/sessionActions';
+import {showToast} from '~/utils/toast';
+
+import {SetupForm} from './SetupForm';
+import {styles} from './styles';
+import {TrialGuide} from './TrialGuide';
+
+const Actions = ({onOpenGuide, onRecordBehavior}) => {
+  const {isTablet} = useLayout();
+  const GuideButton = isTablet ? Button : IconButton;
+  return (
+    <>
+      <Button
+        icon={Flag}
+        label={t('abc.record')}
+        style={!isTablet && styles.flexible}
+        onPress={onRecordBehavior}
+      />
+      <GuideButton
+        variant="secondary"
+        icon={CircleQuestionMark}
+        label={t('sessionSetup.guide.title')}
+        style={!isTablet && styles.guideIconButton}
+        onPress={onOpenGuide}
+      />
+    </>
+  );
+};
+
+/** The Session tab. Its param `sessionType` is teaching, baseline or maintenance. */
+export const SessionSetup = ({navigation, route}) => {
+  const child = useChild();
+  const program = useSelector(state => selectProgram(state, child.id));
+  const [runRecordBehavior] = useCommand(recordAbcEvent);
+  const [overlay, setOverlay] = useState(null);
+  const closeOverlay = () => setOverlay(null);
+
+  const saveBehavior = async values => {
+    const outcome = await runRecordBehavior({...values, childId: child.id});
+    if (outcome.isSuccess) {
+      showToast(t('abc.saved'));
+    }
+    return outcome;
+  };
+
+  return (
+    <ChildTabScreen
+      title={t('childHome.tabs.Session')}
+      actions={
+        <Actions
+          onOpenGuide={() => setOverlay('guide')}
+          onRecordBehavior={() => setOverlay('behavior')}
+        />
+      }>
+      {program.some(({cards}) => cards.length > 0) ? (
+        <SetupForm
+          program={program}
+          sessionType={route.params?.sessionType ?? 'teaching'}
+          onChangeType={sessionType => navigation.setParams({sessionType})}
+        />
+      ) : (
+        <EmptyState
+          illustration={<CardFan />}
+          title={t('sessionSetup.emptyTitle')}
+          message={t('sessionSetup.emptyMessage', {name: child.firstName})}>
+          <Button
+            variant="primary"
+            label={t('sessionSetup.openProgram')}
+            onPress={() => navigation.navigate(TABS.program)}
+          />
+        </EmptyState>
+      )}
+      {overlay === 'guide' && (
+        <TrialGuide
+          confirmLabel={t('sessionSetup.guide.confirm')}
+          onConfirm={closeOverlay}
+          onClose={closeOverlay}
+        />
+      )}
+      {overlay === 'behavior' && (
+        <AbcSheet onSave={saveBehavior} onClose={closeOverlay} />
+      )}
+    </ChildTabScreen>
+  );
+};

@@ -1,0 +1,43 @@
+import {View} from 'react-native';
+
+import {Text} from '~/common/Text/Text';
+import {Tile} from '~/common/Tile/Tile';
+import {t} from '~/localization';
+import {countTrials} from '~/services/dayAggregate';
+
+import {styles} from './styles';
+
+const formatShare = (count, totalCount) =>
+  totalCount === 0
+    ? t('sessionSummary.noValue')
+    : t('sessionSummary.percent', {
+        percent: Math.round((100 * count) / totalCount),
+      });
+
+export const Totals = ({records}) => {
+  const counts = countTrials(records.trials);
+  const totals = {
+    trials: records.trials.length,
+    correct: formatShare(counts.correctCount, counts.trialCount),
+    independent: formatShare(counts.independentCorrectCount, counts.trialCount),
+    reinforcers: records.reinforcementEvents.length,
+    behaviors: records.abcEvents.length,
+  };
+  return (
+    <Tile>
+      <View style={styles.totals}>
+        {Object.entries(totals).map(([name, value]) => (
+          <View key={name} accessible style={styles.total}>
+            <Text variant="title">{value}</Text>
+            <Text variant="caption">{t(`sessionSummary.totals.${name}`)}</Text>
+          </View>
+        ))}
+      </View>
+      {counts.correctionCount > 0 && (
+        <Text variant="caption">
+          {t('sessionSummary.corrections', {count: counts.correctionCount})}
+        </Text>
+      )}
+    </Tile>
+  );
+};
