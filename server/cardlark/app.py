@@ -49,7 +49,7 @@ def create_app(environment_config: Mapping[str, Any]) -> Flask:
     socketio.init_app(
         app,
         async_mode=app.config["SOCKETIO_ASYNC_MODE"],
-        message_queue=app.config["SOCKETIO_MESSAGE_QUEUE"],
+        client_manager=app.config["SOCKETIO_CLIENT_MANAGER"],
         transports=["websocket"],
         max_http_buffer_size=4096,
         # Sockets authenticate with a token, never a cookie, so the Origin header grants nothing.

@@ -32,8 +32,8 @@ COMPRESS_ALGORITHM = ["gzip"]
 COMPRESS_MIMETYPES = ["application/json"]
 COMPRESS_LEVEL = 4
 
-SOCKETIO_ASYNC_MODE = "gevent"
-SOCKETIO_MESSAGE_QUEUE = None
+SOCKETIO_ASYNC_MODE = "threading"  # Entry points that run under gunicorn set "gevent".
+SOCKETIO_CLIENT_MANAGER = None
 
 RATELIMIT_STORAGE_URI = "memory://"
 RATELIMIT_IN_MEMORY_FALLBACK_ENABLED = True

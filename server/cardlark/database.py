@@ -4,7 +4,8 @@ from datetime import datetime
 from typing import Any, ClassVar
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, MetaData, Text, make_url
+from sqlalchemy import DateTime, Engine, MetaData, Text, event, make_url
+from sqlalchemy.engine import ExceptionContext
 from sqlalchemy.orm import DeclarativeBase
 
 
@@ -22,6 +23,14 @@ class Base(DeclarativeBase):
 
 
 db = SQLAlchemy(metadata=Base.metadata)
+
+
+@event.listens_for(Engine, "handle_error")
+def _remove_row_data(context: ExceptionContext) -> None:
+    """Keep PostgreSQL's DETAIL and CONTEXT lines, which quote rows, out of logged tracebacks."""
+    for error in (context.original_exception, context.sqlalchemy_exception):
+        if error is not None and error.args:
+            error.args = (str(error.args[0]).partition("\n")[0],)
 
 
 def build_sqlalchemy_url(database_url: str) -> str:

@@ -54,7 +54,9 @@ class VerifiedConnection(Connection):
 
 def send_mail(recipient: str, subject: str, text: str, html: str) -> None:
     """Hand one message to the SMTP server, or raise MailError."""
-    message = Message(" ".join(subject.split()), recipients=[recipient], body=text, html=html)
+    # The email package would decode "=?...?=" as an RFC 2047 word, which can hold a line break.
+    single_line_subject = " ".join(subject.split()).replace("=?", "= ?")
+    message = Message(single_line_subject, recipients=[recipient], body=text, html=html)
     try:
         with VerifiedConnection(current_app.extensions["mail"]) as connection:
             connection.send(message)

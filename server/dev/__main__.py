@@ -11,12 +11,9 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 from threading import Event
 
-import flask_migrate
 import psycopg
 from sqlalchemy import make_url
 
-from cardlark.app import create_app
-from cardlark.database import db
 from dev.app import (
     API_PORT,
     DATA_DIRECTORY,
@@ -24,11 +21,16 @@ from dev.app import (
     HOST,
     MAILBOX_PORT,
     SMTP_PORT,
-    build_local_config,
 )
-from dev.database import create_database_if_missing, create_temporary_database
+from dev.database import create_database_if_missing, create_temporary_database, migrate_database
 from dev.mailbox import Mailbox, ReceivedMessage, serve_mailbox_page, serve_smtp
-from dev.processes import build_module_command, is_api_healthy, run_process, wait_until
+from dev.processes import (
+    build_api_command,
+    build_module_command,
+    is_api_healthy,
+    run_process,
+    wait_until,
+)
 
 API_URL = f"http://{HOST}:{API_PORT}"
 
@@ -57,7 +59,7 @@ def main() -> None:
         environment = {"DATABASE_URL": database_url, "DATA_DIRECTORY": str(data_directory)}
         processes = [
             stack.enter_context(run_process(command, environment))
-            for command in (build_worker_command(data_directory), build_api_command())
+            for command in (build_worker_command(data_directory), build_api_command(API_PORT))
         ]
 
         def should_stop() -> bool:
@@ -94,20 +96,8 @@ def prepare_storage(stack: ExitStack, is_temporary: bool) -> tuple[str, Path]:
         sys.exit(f"Cannot use PostgreSQL at DATABASE_URL={make_url(DATABASE_URL)}: {cause}")
 
     (data_directory / "media").mkdir(parents=True, exist_ok=True)
-    with create_app(build_local_config(database_url, data_directory, SMTP_PORT)).app_context():
-        flask_migrate.upgrade()
-        db.engine.dispose()
+    migrate_database(database_url)
     return database_url, data_directory
-
-
-def build_api_command() -> list[str]:
-    return build_module_command(
-        "gunicorn",
-        f"--bind={HOST}:{API_PORT}",
-        "--log-level=warning",
-        "--graceful-timeout=1",
-        "dev.app:create_app('gevent')",
-    )
 
 
 def build_worker_command(data_directory: Path) -> list[str]:

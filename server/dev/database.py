@@ -4,9 +4,14 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from uuid import uuid4
 
+import flask_migrate
 import psycopg
 from psycopg import sql
 from sqlalchemy import make_url
+
+from cardlark.app import create_app
+from cardlark.database import db
+from dev.app import DATA_DIRECTORY, SMTP_PORT, build_local_config
 
 
 def connect_to_server(database_url: str) -> psycopg.Connection:
@@ -20,6 +25,12 @@ def create_database_if_missing(database_url: str) -> None:
         if not connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).rowcount:
             statement = sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0")
             connection.execute(statement.format(sql.Identifier(name)))
+
+
+def migrate_database(database_url: str) -> None:
+    with create_app(build_local_config(database_url, DATA_DIRECTORY, SMTP_PORT)).app_context():
+        flask_migrate.upgrade()
+        db.engine.dispose()
 
 
 @contextmanager

@@ -43,6 +43,16 @@ def build_module_command(module: str, *arguments: str) -> list[str]:
     return [sys.executable, "-m", module, *arguments]
 
 
+def build_api_command(port: int, application: str = "dev.app:create_app('gevent')") -> list[str]:
+    options = [
+        f"--bind={HOST}:{port}",
+        "--workers=1",
+        "--graceful-timeout=1",
+        "--log-level=warning",
+    ]
+    return build_module_command("gunicorn", *options, application)
+
+
 def find_free_port() -> int:
     with socket.create_server((HOST, 0)) as listener:
         return int(listener.getsockname()[1])

@@ -29,9 +29,7 @@ def session_mailbox(smtp_port):
 def session_app(smtp_port, tmp_path_factory):
     with create_temporary_database(DATABASE_URL) as database_url:
         config = build_local_config(database_url, tmp_path_factory.mktemp("data"), smtp_port)
-        app = create_app(
-            {**config, "SOCKETIO_ASYNC_MODE": "threading", "CELERY": {"broker_url": "memory://"}}
-        )
+        app = create_app({**config, "CELERY": {"broker_url": "memory://"}})
         with app.app_context():
             flask_migrate.upgrade()
         yield app

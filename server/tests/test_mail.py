@@ -58,6 +58,15 @@ def test_line_break_in_a_subject_adds_no_header(mailbox):
 
 
 @pytest.mark.usefixtures("mail_settings")
+def test_encoded_line_break_in_a_subject_stays_text(mailbox):
+    suffix = "and enough further words to make the subject fold onto a second line"
+
+    send_mail(RECIPIENT, f"=?utf-8?q?a=0D=0ABcc:b?= {suffix}", "Hello", "<p>Hello</p>")
+
+    assert mailbox.messages[0].subject == f"= ?utf-8?q?a=0D=0ABcc:b?= {suffix}"
+
+
+@pytest.mark.usefixtures("mail_settings")
 @pytest.mark.parametrize(
     ("reply", "expected"),
     [("550 No such user", ("recipient_refused", True)), ("451 Later", ("mail_unavailable", False))],

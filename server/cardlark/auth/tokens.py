@@ -39,7 +39,8 @@ def issue_token(account_id: UUID) -> str:
     token_id = uuid4()
     expires_at = datetime.now(UTC) + current_app.config["JWT_ACCESS_TOKEN_EXPIRES"]
     db.session.add(AccessToken(id=token_id, account_id=account_id, expires_at=expires_at))
-    return create_access_token(str(account_id), additional_claims={"jti": str(token_id)})
+    token: str = create_access_token(str(account_id), additional_claims={"jti": str(token_id)})
+    return token
 
 
 def revoke_current_token() -> None:
@@ -69,7 +70,7 @@ def _is_revoked(_header: dict[str, Any], claims: dict[str, Any]) -> bool:
 def _reject_revoked_token(_header: dict[str, Any], claims: dict[str, Any]) -> Response:
     if db.session.get(DeletedAccount, UUID(claims["sub"])):
         return UnauthorizedError(is_account_deleted=True).to_response()
-    return _reject_token()
+    return UnauthorizedError().to_response()
 
 
 @jwt.expired_token_loader

@@ -46,7 +46,7 @@ def pull_changes(account_id: UUID, since: int) -> dict[str, Any]:
     }
 
 
-def _build_page_bounds_query() -> Select[Any]:
+def _build_page_bounds_query() -> Select[int, int]:
     """Select (index in _TABLES, last revision) for each table that has rows in the next page."""
     branches = [
         select(

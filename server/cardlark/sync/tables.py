@@ -80,7 +80,7 @@ class ChangeTable:
         parameters = {"owner_id": account_id, "ids": _format_uuid_array(ids)}
         db.session.connection().execute(statement, parameters)
 
-    def _read(self, statement: Select[Any], **parameters: object) -> list[Change]:
+    def _read(self, statement: Select[*tuple[Any, ...]], **parameters: object) -> list[Change]:
         op = "upsert" if self._entity_name else "delete"
         rows = db.session.connection().execute(statement, parameters).all()
         return [
@@ -100,7 +100,7 @@ class ChangeTable:
         return [*self._payload_fields, *entity_fields, "id", "updatedAt"]
 
     @cached_property
-    def _select(self) -> Select[Any]:
+    def _select(self) -> Select[*tuple[Any, ...]]:
         columns = [_format_for_json(self._columns[to_snake(field)]) for field in self._fields]
         return select(*columns).where(self._is_in_account)
 
