@@ -1,6 +1,7 @@
-import imageSources from '~/assets/library/imageSources';
-import {getLibraryImageName} from '~/services/imageKeys';
+import {useSelector} from 'react-redux';
 
-/** Returns the source that the platform's Image displays for `imageKey`, or null. */
+import {selectImageSource} from '~/store/media/mediaSelectors';
+
+/** Returns the source that the platform's Image displays for `imageKey`, or null while its file is missing. */
 export const useImageSource = imageKey =>
-  imageSources[getLibraryImageName(imageKey)]?.() ?? null;
+  useSelector(state => selectImageSource(state, imageKey));

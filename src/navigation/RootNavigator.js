@@ -3,6 +3,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useSelector} from 'react-redux';
 
 import {CardListForm} from '~/components/CardListForm/CardListForm';
+import {CardForm} from '~/components/CardForm/CardForm';
 import {ChildForm} from '~/components/ChildForm/ChildForm';
 import {ChildScope} from '~/components/ChildHome/ChildScope';
 import {Children} from '~/components/Children/Children';
@@ -65,6 +66,7 @@ export const RootNavigator = () => {
             <Stack.Screen name={ROUTES.credits} component={Credits} />
             <Stack.Group screenLayout={renderChildScope}>
               <Stack.Screen name={ROUTES.childHome} component={ChildHomeTabs} />
+              <Stack.Screen name={ROUTES.cardForm} component={CardForm} />
               <Stack.Screen name={ROUTES.session} component={Session} />
               <Stack.Screen name={ROUTES.skillForm} component={SkillForm} />
               <Stack.Screen

@@ -3,6 +3,7 @@ import {combineSlices} from '@reduxjs/toolkit';
 import {accountClosed, authSlice} from './auth/authSlice';
 import {daysSlice} from './days/daysSlice';
 import {historySlice} from './history/historySlice';
+import {mediaSlice} from './media/mediaSlice';
 import {recordsSlice} from './records/recordsSlice';
 import {syncSlice} from './sync/syncSlice';
 import {sessionSlice} from './session/sessionSlice';
@@ -12,6 +13,7 @@ const SLICES = [
   authSlice,
   daysSlice,
   historySlice,
+  mediaSlice,
   recordsSlice,
   syncSlice,
   sessionSlice,

@@ -5,6 +5,7 @@ import {childrenSaga} from './children/childrenSaga';
 import {daysSaga} from './days/daysSaga';
 import {graphsSaga} from './graphs/graphsSaga';
 import {historySaga} from './history/historySaga';
+import {mediaSaga} from './media/mediaSaga';
 import {programSaga} from './program/programSaga';
 import {syncSaga} from './sync/syncSaga';
 import {quickFillSaga} from './quickFill/quickFillSaga';
@@ -18,6 +19,7 @@ const ACCOUNT_SAGAS = [
   daysSaga,
   graphsSaga,
   historySaga,
+  mediaSaga,
   programSaga,
   syncSaga,
   quickFillSaga,

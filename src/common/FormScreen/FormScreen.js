@@ -13,9 +13,12 @@ import {t} from '~/localization';
 import {colors, sizes, spacing} from '~/theme';
 import {showErrorToast} from '~/utils/toast';
 
+const ASIDE_WIDTH = 440;
+
 /**
  * A full-screen form with Save in its header. `onSave(values)` resolves to {isSuccess}, as `useCommand` does,
  * and success goes back. Leaving with unsaved changes asks first, unless `isClosing` says that the record was deleted.
+ * `aside` stays in view beside the scrolling fields, and `isBusy` disables Save.
  */
 export const FormScreen = ({
   title,
@@ -23,6 +26,8 @@ export const FormScreen = ({
   form,
   onSave,
   isClosing = false,
+  isBusy = false,
+  aside,
   maxWidth = sizes.form,
   children,
 }) => {
@@ -47,7 +52,11 @@ export const FormScreen = ({
     async values => setIsSaved((await onSave(values)).isSuccess),
     () => showErrorToast(t('common.validation.checkFields')),
   );
-  const column = [styles.column, {maxWidth: maxWidth + 2 * gutter}];
+  const asideWidth = aside ? ASIDE_WIDTH : 0;
+  const column = [
+    styles.column,
+    {maxWidth: maxWidth + asideWidth + 2 * gutter},
+  ];
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.container}>
@@ -60,17 +69,23 @@ export const FormScreen = ({
             <Button
               variant="primary"
               label={t('common.save')}
+              disabled={isBusy}
               isLoading={isSubmitting || isSaved}
               style={styles.save}
               onPress={submitForm}
             />
           </ScreenHeader>
         </View>
-        <ScrollView keyboardShouldPersistTaps="handled">
-          <View style={[column, styles.fields, {paddingHorizontal: gutter}]}>
-            {children}
-          </View>
-        </ScrollView>
+        <View style={[styles.body, aside && column]}>
+          <ScrollView keyboardShouldPersistTaps="handled" style={styles.scroll}>
+            <View style={[column, styles.fields, {paddingHorizontal: gutter}]}>
+              {children}
+            </View>
+          </ScrollView>
+          {aside && (
+            <View style={[styles.aside, {paddingRight: gutter}]}>{aside}</View>
+          )}
+        </View>
       </Screen>
       {blockedAction && (
         <DiscardDialog
@@ -88,6 +103,9 @@ export const FormScreen = ({
 const styles = StyleSheet.create({
   container: {flex: 1, backgroundColor: colors.background},
   column: {width: '100%', alignSelf: 'center'},
+  body: {flex: 1, flexDirection: 'row'},
+  scroll: {flex: 1},
+  aside: {width: ASIDE_WIDTH},
   fields: {paddingBottom: spacing.xl, gap: spacing.lg},
   save: {minWidth: 88},
 });

@@ -6,6 +6,7 @@ import {useSelector} from 'react-redux';
 import {CriteriaFields} from '~/common/CriteriaFields/CriteriaFields';
 import {TextField} from '~/common/Field/TextField';
 import {FormScreen} from '~/common/FormScreen/FormScreen';
+import {usePictureImport} from '~/common/PicturePicker/usePictureImport';
 import {RecipientsField} from '~/common/RecipientsField/RecipientsField';
 import {Tile} from '~/common/Tile/Tile';
 import {useCommand} from '~/hooks/useCommand';
@@ -17,6 +18,7 @@ import {createId} from '~/utils/ids';
 
 import {childSchema, getChildFormValues} from './childSchema';
 import {DeleteChildButton} from './DeleteChildButton';
+import {PhotoField} from './PhotoField';
 import {ScheduleFields} from './ScheduleFields';
 
 const resolver = zodResolver(childSchema);
@@ -24,9 +26,19 @@ const resolver = zodResolver(childSchema);
 /** `child` is null for a new child. */
 const ChildEditor = ({child}) => {
   const [id] = useState(() => child?.id ?? createId());
-  const form = useForm({resolver, defaultValues: getChildFormValues(child)});
+  const [defaultValues] = useState(() => getChildFormValues(child));
+  const form = useForm({resolver, defaultValues});
+  const pictureImport = usePictureImport(id);
   const [storeChild] = useCommand(saveChild);
   const {control} = form;
+
+  // An unchanged photo is left out: another device may have replaced and deleted it meanwhile.
+  const saveValues = ({photoKey, ...fields}) =>
+    storeChild({
+      id,
+      ...fields,
+      ...(photoKey !== defaultValues.photoKey && {photoKey}),
+    });
 
   return (
     <FormScreen
@@ -36,7 +48,8 @@ const ChildEditor = ({child}) => {
           : t('childForm.addTitle')
       }
       form={form}
-      onSave={values => storeChild({id, ...values})}>
+      isBusy={pictureImport.isImporting}
+      onSave={saveValues}>
       <Tile title={t('childForm.profile')}>
         <TextField
           control={control}
@@ -52,6 +65,7 @@ const ChildEditor = ({child}) => {
           label={t('childForm.birthYear')}
           inputMode="numeric"
         />
+        <PhotoField control={control} pictureImport={pictureImport} />
       </Tile>
       <Tile title={t('childForm.criteria')} hint={t('childForm.criteriaHint')}>
         <CriteriaFields control={control} name="criteria" />

@@ -32,6 +32,7 @@ export const childSchema = z.object({
     BIRTH_YEAR_RANGE,
     t('childForm.birthYearInvalid', BIRTH_YEAR_RANGE),
   ),
+  photoKey: z.string().nullable(),
   criteria: criteriaSchema,
   schedule: scheduleSchema,
   reportRecipients: recipientsSchema,
@@ -41,6 +42,7 @@ export const childSchema = z.object({
 export const getChildFormValues = child => ({
   firstName: child?.firstName ?? '',
   birthYear: String(child?.birthYear ?? ''),
+  photoKey: child?.photoKey ?? null,
   criteria: child?.criteria ?? DEFAULT_CRITERIA,
   schedule: child?.schedule ?? DEFAULT_SCHEDULE,
   reportRecipients: child?.reportRecipients.join('\n') ?? '',

@@ -6,6 +6,7 @@ export const childForm = {
   firstNameRequired: 'Enter a first name.',
   birthYear: 'Birth year',
   birthYearInvalid: 'Enter a year from {{min}} to {{max}}.',
+  photo: 'Photo',
   criteria: 'Mastery criteria',
   criteriaHint:
     'These decide when a card is learned. The defaults suit most children.',

@@ -1,5 +1,6 @@
 export {abc} from './abc';
 export {cardListForm} from './cardListForm';
+export {cardForm} from './cardForm';
 export {childForm} from './childForm';
 export {childHome} from './childHome';
 export {children} from './children';
@@ -9,6 +10,7 @@ export {criteria} from './criteria';
 export {dataExport} from './dataExport';
 export {graphs} from './graphs';
 export {library} from './library';
+export {pictures} from './pictures';
 export {program} from './program';
 export {quickFill} from './quickFill';
 export {reports} from './reports';

@@ -1,3 +1,4 @@
+import {takeImageOwnerTransaction} from '~/store/media/takeImageOwnerTransaction';
 import {takeTransaction} from '~/store/persistence/persistenceSaga';
 
 import {deleteChild, saveChild} from './childrenActions';
@@ -13,6 +14,6 @@ const storeChild = (transaction, fields) =>
 const removeChild = (transaction, id) => transaction.remove('child', {id});
 
 export function* childrenSaga() {
-  yield takeTransaction(saveChild, storeChild);
+  yield takeImageOwnerTransaction(saveChild, 'child', storeChild);
   yield takeTransaction(deleteChild, removeChild);
 }

@@ -6,9 +6,11 @@ const DEVICE_ID_KEY = 'deviceId';
 export const openAccountStorage = (platform, accountId) =>
   platform.openStorage(`cardlark-account-${accountId}`);
 
+export const getImageDirectory = accountId => `images/${accountId}`;
+
 /** Erases the records and image files that this device holds for `accountId`. Close its database first. */
 export const eraseAccountData = async (platform, accountId) => {
-  await platform.files.remove(`images/${accountId}`);
+  await platform.files.remove(getImageDirectory(accountId));
   await openAccountStorage(platform, accountId).clear();
 };
 

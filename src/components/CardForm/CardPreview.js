@@ -1,0 +1,37 @@
+import {useWatch} from 'react-hook-form';
+import {View} from 'react-native';
+
+import {Stimulus} from '~/common/Stimulus/Stimulus';
+import {Tile} from '~/common/Tile/Tile';
+import {t} from '~/localization';
+import {createPreviewStimulus} from '~/services/stimulus';
+import {normalizeText} from '~/utils/text';
+
+import {parseHexColor} from './cardColors';
+import {toImageFields} from './cardSchema';
+import {styles} from './styles';
+
+/** Draws the form's values as a session would. A color that is still being typed shows as the saved one. */
+export const CardPreview = ({form, cardId, skill, skillCards}) => {
+  const values = useWatch({control: form.control});
+  const {defaultValues} = form.formState;
+  const card = {
+    id: cardId,
+    sdText: normalizeText(values.sdText) || t('cardForm.previewPlaceholder'),
+    targetResponse: normalizeText(values.targetResponse) || null,
+    displayText: normalizeText(values.displayText) || null,
+    ...toImageFields(values.imageKeys),
+    bgColor: parseHexColor(values.bgColor) ?? defaultValues.bgColor,
+    textColor: parseHexColor(values.textColor) ?? defaultValues.textColor,
+  };
+  return (
+    <Tile title={t('cardForm.preview')} hint={t('cardForm.previewHint')}>
+      <View role="group" aria-label={t('cardForm.preview')}>
+        <Stimulus
+          stimulus={createPreviewStimulus({card, skill, skillCards})}
+          style={styles.preview}
+        />
+      </View>
+    </Tile>
+  );
+};
