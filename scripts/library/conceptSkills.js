@@ -1,5 +1,10 @@
 const {getLabel, getPictureNames, getWord} = require('./concepts');
-const {parseCards, parseTable, splitWords} = require('./skillTables');
+const {
+  addParenthesesNote,
+  parseCards,
+  parseTable,
+  splitWords,
+} = require('./skillTables');
 
 /**
  * Returns a function that turns a topic into a skill with one card per concept.
@@ -9,20 +14,21 @@ const {parseCards, parseTable, splitWords} = require('./skillTables');
  */
 const createSkillFactory =
   ({domain, presentation, method, getSdText, getImageRefs = getPictureNames}) =>
-  ({id, name, level, note, conceptIds}) => ({
-    id,
-    name,
-    domain,
-    level,
-    description: note ? `${method} ${note}` : method,
-    presentation,
-    cards: splitWords(conceptIds).map(conceptId => ({
-      key: conceptId,
-      sdText: getSdText(getWord(conceptId), conceptId),
-      targetResponse: getLabel(conceptId),
-      imageRefs: getImageRefs(conceptId),
-    })),
-  });
+  ({id, name, level, note, conceptIds}) =>
+    addParenthesesNote({
+      id,
+      name,
+      domain,
+      level,
+      description: note ? `${method} ${note}` : method,
+      presentation,
+      cards: splitWords(conceptIds).map(conceptId => ({
+        key: conceptId,
+        sdText: getSdText(getWord(conceptId), conceptId),
+        targetResponse: getLabel(conceptId),
+        imageRefs: getImageRefs(conceptId),
+      })),
+    });
 
 /** Returns a function that turns `{id, name, level, note, table}` into an instruction skill; see parseCards. */
 const createInstructionFactory =

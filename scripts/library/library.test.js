@@ -125,6 +125,15 @@ describe('cards', () => {
     expect(findDuplicates(cards, getContentKey)).toEqual([]);
   });
 
+  it('have a label that is unique within their skill', () => {
+    expect(
+      findDuplicates(
+        cards,
+        card => `${card.skillId} ${card.displayText ?? card.targetResponse}`,
+      ),
+    ).toEqual([]);
+  });
+
   it('have an instruction and an answer', () => {
     expect(cards.filter(card => !card.sdText || !card.targetResponse)).toEqual(
       [],

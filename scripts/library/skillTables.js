@@ -37,6 +37,7 @@ const defineSkills = (defaults, skills) =>
   skills.map(skill => addParenthesesNote({...defaults, ...skill}));
 
 module.exports = {
+  addParenthesesNote,
   addResponseModeNote,
   defineSkills,
   parseCards,

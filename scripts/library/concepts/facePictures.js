@@ -2,18 +2,18 @@ const {createAvatar} = require('@dicebear/core');
 const openPeeps = require('@dicebear/open-peeps');
 
 const SKIN_COLORS = ['ae5d29', 'ffdbb4', 'd08b5b', '8d6248', 'edb98a'];
-const HAIRSTYLES = ['short1', 'longBangs', 'afro', 'buns', 'short4', 'bun'];
+// No hairstyle may cover the eyebrows.
+const HAIRSTYLES = ['short1', 'cornrows', 'afro', 'buns', 'short4', 'bun'];
 
 // Each expression is drawn on different people, so that hair and skin color
 // never predict the answer.
 const EXPRESSIONS = {
   happy: ['smile', 'calm', 'smile'],
   sad: ['solemn', 'solemn', 'solemn'],
-  angry: ['veryAngry', 'rage', 'veryAngry'],
+  angry: ['veryAngry', 'veryAngry', 'veryAngry'],
   scared: ['hectic', 'hectic'],
   surprised: ['explaining', 'explaining'],
   worried: ['concerned', 'concerned'],
-  laughing: ['smileLOL', 'smileLOL'],
 };
 
 const drawFace = (expression, personIndex) =>

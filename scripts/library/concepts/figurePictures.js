@@ -31,14 +31,12 @@ const drawSeatedAnimal = ({fur, limb, chest, drawTail, tip}) =>
     drawStroke('M39 54L43 90', fur, 9) + drawEllipse(42.5, 93, 6, 4, fur),
   );
 
-const drawBear = ({fur, limb, chest}) =>
-  mirrorShapes(
-    drawStroke('M34 50Q24 58 23 68', limb, 12) +
-      drawStroke('M39 78V90', limb, 15) +
-      drawEllipse(37, 94, 10, 4.5, limb),
-  ) +
-  drawEllipse(50, 63, 22, 25, fur) +
-  drawEllipse(50, 67, 13, 15, chest);
+// On four legs, because an upright bear looks like a teddy bear.
+const drawBear = ({fur, limb, farLimb}) =>
+  drawStroke('M46 60L47 79H44M73 60L70 79H67', farLimb, 12) +
+  drawEllipse(94, 44, 4, 4, fur) +
+  `<path d="M22 40Q36 22 54 28Q92 22 94 52Q92 70 60 69Q28 70 22 40Z" fill="${fur}"/>` +
+  drawStroke('M36 52L33 80H29M84 56L86 80H82', limb, 13);
 
 const drawFrog = ({fur, limb, chest}) =>
   mirrorShapes(
@@ -85,6 +83,7 @@ const drawBaby = ({skin, shirt}) =>
   drawEllipse(50, 59, 15, 18, shirt) +
   `<path d="M35.5 65H64.5Q63 79 50 80Q37 79 35.5 65Z" fill="#EEF2F7" stroke="#C5CEDA" stroke-width=".7"/>`;
 
+const BEAR = {headBounds: {x: 2, y: 20, width: 36, height: 36}};
 const LION = {drawTail: drawTuftedTail, chest: '#FFE9B8', tip: '#6D4C41'};
 const CANINE = {drawTail: drawBushyTail, chest: '#F1ECE6', tip: '#E6DFD6'};
 
@@ -97,10 +96,10 @@ const FIGURES = [
   ['fox', 'twemoji:fox', drawSeatedAnimal, {...CANINE, fur: '#F4900C', limb: '#D97706'}],
   ['wolf', 'noto:wolf', drawSeatedAnimal, {...CANINE, fur: '#B0B0B0', limb: '#8E8E8E'}],
   ['wolf', 'twemoji:wolf', drawSeatedAnimal, {...CANINE, fur: '#8899A6', limb: '#66757F'}],
-  ['bear', 'noto:bear', drawBear, {fur: '#855C52', limb: '#6F4A41', chest: '#A57B6C'}],
-  ['bear', 'twemoji:bear', drawBear, {fur: '#C1694F', limb: '#A8573F', chest: '#D99E82'}],
-  ['panda', 'twemoji:panda', drawBear, {fur: '#E4E6E8', limb: '#272B2B', chest: '#F5F6F7'}],
-  ['polar_bear', 'twemoji:polar-bear', drawBear, {fur: '#E1E8ED', limb: '#CCD6DD', chest: '#F5F8FA'}],
+  ['bear', 'noto:bear', drawBear, {...BEAR, fur: '#7A5349', limb: '#7A5349', farLimb: '#5D3D35'}],
+  ['bear', 'twemoji:bear', drawBear, {...BEAR, fur: '#B05C44', limb: '#B05C44', farLimb: '#8C4632'}],
+  ['panda', 'twemoji:panda', drawBear, {...BEAR, fur: '#DADDE0', limb: '#272B2B', farLimb: '#141717'}],
+  ['polar_bear', 'twemoji:polar-bear', drawBear, {...BEAR, fur: '#D9E1E7', limb: '#D9E1E7', farLimb: '#B8C5CE'}],
   ['frog', 'noto:frog', drawFrog, {fur: '#B7D118', limb: '#93AD10', chest: '#EEF5B5'}],
   ['frog', 'twemoji:frog', drawFrog, {fur: '#77B255', limb: '#5C913B', chest: '#C6E5B3'}],
   ['frog', 'emojione:frog', drawFrog, {fur: '#83BF4F', limb: '#699E3A', chest: '#F9F3D9'}],
@@ -129,6 +128,6 @@ module.exports = FIGURES.map(([conceptId, iconId, drawBody, options]) => {
     source,
     layout: 'trimmed',
     render: () =>
-      `<svg ${SVG_NAMESPACES} viewBox="0 0 100 100">${drawBody(options)}${getIconSvg(iconId, HEAD_BOUNDS)}</svg>`,
+      `<svg ${SVG_NAMESPACES} viewBox="0 0 100 100">${drawBody(options)}${getIconSvg(iconId, options.headBounds ?? HEAD_BOUNDS)}</svg>`,
   };
 });

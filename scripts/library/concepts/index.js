@@ -1,11 +1,13 @@
 const {groupBy} = require('lodash');
 
 const catalogPictures = require('./catalogPictures');
+const drawnPictures = require('./drawnPictures');
 const facePictures = require('./facePictures');
 const figurePictures = require('./figurePictures');
 const {getLabel, getWord} = require('./labels');
 
 const conceptPictures = [
+  ...drawnPictures,
   ...figurePictures,
   ...catalogPictures,
   ...facePictures,

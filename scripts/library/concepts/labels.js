@@ -16,10 +16,11 @@ const IRREGULAR_WORDS = {
 // prettier-ignore
 const PLURAL_CONCEPT_IDS = new Set([
   'bags', 'ballet_shoes', 'beans', 'blueberries', 'bowling_pins', 'bricks',
-  'bubbles', 'cherries', 'chopsticks', 'fireworks', 'footprints', 'fries',
-  'glasses', 'gloves', 'goggles', 'grapes', 'headphones', 'lungs', 'maracas',
-  'music_notes', 'noodles', 'pancakes', 'pants', 'paw_prints', 'peas',
-  'scissors', 'shorts', 'socks', 'sunglasses', 'train_tracks',
+  'bubbles', 'cherries', 'chickens', 'chopsticks', 'fireworks', 'footprints',
+  'fries', 'giraffes', 'glasses', 'gloves', 'goggles', 'grapes', 'headphones',
+  'horses', 'lungs', 'maracas', 'music_notes', 'noodles', 'pancakes', 'pants',
+  'paw_prints', 'peas', 'scissors', 'shorts', 'socks', 'sunglasses',
+  'train_tracks',
 ]);
 
 const isPlural = conceptId => PLURAL_CONCEPT_IDS.has(conceptId);

@@ -17,7 +17,7 @@ const PLURAL_THING_IDS = splitWords(
 const THING_GROUPS = [
   {
     id: 'home',
-    topic: 'things at home',
+    topic: 'furniture and more at home',
     level: 1,
     thingIds:
       'table pillow lamp stairs towel pajamas rug fan crib dresser bookshelf curtains',
@@ -147,7 +147,7 @@ module.exports = [
   washing_machine | Which one gets clothes clean?
   glue | Which one sticks paper together?
   remote | Which one changes the TV channel?
-  eraser | Which one rubs out pencil marks?
+  eraser | Which one takes pencil marks away?
   mittens | Which ones keep your hands warm?
 `).map(([thingId, sdText]) => createThingCard(thingId, sdText)),
   }),

@@ -45,7 +45,7 @@ module.exports = defineSkills(
       name: 'Joins in games with people',
       level: 1,
       description:
-        'Play a few rounds, then pause at the best part and wait. Any sign of wanting to go on counts: a movement, a sound, a sign or a word. Stop when your child turns away or says no.',
+        'Play a few rounds, then pause at the best part and wait. Any sign of wanting to go on counts: a movement, a sound, a sign or a word. Stop when your child turns away or says no. Play chasing games only indoors or inside a fence.',
       cards: parseCards(`
   peekaboo | Where am I? (Hide your face behind a cloth.) | Pulls the cloth away
   chase | I'm going to get you! (Take a slow step and pause.) | Runs off or signals to go on
@@ -159,7 +159,7 @@ module.exports = defineSkills(
       name: 'Plays games with rules',
       level: 3,
       description:
-        'Teach each game with just the two of you before adding players. Keep rounds short, and show how you handle both winning and losing. It is fine to feel disappointed.',
+        'Teach each game with just the two of you before adding players. Keep rounds short, and show how you handle both winning and losing. It is fine to feel disappointed. Play running and hiding games indoors or inside a fence, and agree on safe hiding spots first.',
       cards: parseCards(`
   red-light | Green light! ... Red light! | Goes and stops on cue
   leader | Follow the leader! (Walk and change your movements.) | Follows the leader
@@ -239,7 +239,7 @@ module.exports = defineSkills(
       description:
         'Practice while your child is already calm, never as a demand during distress. Keep the strategies that your child likes and drop the rest. Rocking, flapping and other harmless ways of calming down are good answers too.',
       cards: parseCards(`
-  breath | Smell the flower, then blow out the candle. | Takes a slow breath
+  breath | Pretend to smell a flower, then blow out a candle. | Takes a slow breath
   squeeze | Squeeze your hands tight, then let go. | Squeezes and relaxes
   count | Let's count slowly to five. | Counts slowly
   spot | Show me where you can go to feel calm. | Goes to a calm spot

@@ -47,7 +47,7 @@ module.exports = defineSkills({domain: 'Safety', presentation: 'instruction'}, [
     name: 'Crosses the street with an adult',
     level: 2,
     description:
-      'Each card is one step, so run them in order. Begin with a pretend street made of tape, then move to a quiet real one. Hold hands throughout; young children cannot judge traffic alone.',
+      'Each card is one step, so set the card order to Sequential. Begin with a pretend street made of tape, then move to a quiet real one. Hold hands throughout; young children cannot judge traffic alone.',
     cards: parseCards(`
   curb | Here is the curb. What do we do? | Stops at the curb
   hand | What do we do with our hands before we cross? | Takes your hand
@@ -158,7 +158,7 @@ module.exports = defineSkills({domain: 'Safety', presentation: 'instruction'}, [
     description:
       'Make a family escape plan and walk through it together. Start with a quiet recording of the alarm. Practice dialing only on a toy phone, and use your local number if it is not 911.',
     cards: parseCards(`
-  alarm | The smoke alarm is beeping. What do you do? | Get outside
+  alarm | The smoke alarm goes off. What do you do? | Get outside
   meet | Where do we meet if there is a fire? | Names the family meeting place
   smoke | Show me how to move under smoke. | Crawls low
   clothes | Show me what to do if your clothes catch fire. | Stops, drops and rolls
@@ -185,8 +185,8 @@ module.exports = defineSkills({domain: 'Safety', presentation: 'instruction'}, [
   berries | You find berries on a bush. Do you eat them? | No, I ask my grown-up
   ride | Someone you don't know offers you a ride. What do you do? | Say no, run and tell
   treat | Someone at the park offers you candy. What do you do? | Check with my grown-up first
-  puppy | Someone asks you to come see their puppy. What do you do? | Don't go; tell my grown-up
-  online | Someone in a game asks where you live. What do you do? | Don't answer; tell my grown-up
+  puppy | Someone you don't know asks you to come see their puppy. What do you do? | Don't go; tell my grown-up
+  online | Someone in an online game asks where you live. What do you do? | Don't answer; tell my grown-up
   screen | You see something scary on a screen. What do you do? | Stop and tell my grown-up
 `),
   },

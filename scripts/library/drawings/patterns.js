@@ -58,10 +58,10 @@ const LONGER_PATTERNS = parsePatterns(`
   object | cookie apple apple | 5
   shape | circle circle triangle | 6
   shape | star square square | 5
-  color | red yellow blue | 6
+  color | blue red yellow | 6
   color | green orange purple | 5
   object | duck pig cow | 5
-  shape | circle square triangle | 6
+  shape | triangle circle square | 6
 `);
 
 const drawBlank = () => [

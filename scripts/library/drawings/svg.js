@@ -70,12 +70,14 @@ const arrangeRow = (figures, {x = CANVAS_CENTER, y, pitch, size}) =>
     ),
   );
 
+const createSvg = figure =>
+  `<svg ${SVG_NAMESPACES} viewBox="0 0 ${CANVAS_SIZE} ${CANVAS_SIZE}">${joinMarkup(figure)}</svg>`;
+
 const defineDrawing = source => (name, label, drawFigure) => ({
   name,
   label,
   source,
-  render: () =>
-    `<svg ${SVG_NAMESPACES} viewBox="0 0 ${CANVAS_SIZE} ${CANVAS_SIZE}">${joinMarkup(drawFigure())}</svg>`,
+  render: () => createSvg(drawFigure()),
 });
 
 /** Defines a picture that contains no third-party art. */
@@ -86,6 +88,7 @@ const defineComposition = defineDrawing('noto');
 
 module.exports = {
   arrangeRow,
+  createSvg,
   defineComposition,
   defineOriginal,
   drawCircle,

@@ -193,7 +193,6 @@ const namingSkills = [
       ['blue', 'square'],
       ['green', 'triangle'],
       ['yellow', 'heart'],
-      ['blue', 'star'],
     ].flatMap(([color, shape]) =>
       Object.entries({color, shape}).map(([feature, answer]) => ({
         key: `${color}-${shape}-${feature}`,

@@ -35,7 +35,10 @@ module.exports = [
     cards: PAIRS.map(({objectIds: [firstId, secondId], pictureName}) => ({
       key: `${firstId}-${secondId}`,
       sdText: 'Are these the same or different?',
-      targetResponse: firstId === secondId ? 'Same' : 'Different',
+      targetResponse:
+        firstId === secondId
+          ? `Same (${firstId} and ${secondId})`
+          : `Different (${firstId} and ${secondId})`,
       imageRefs: [pictureName],
     })),
   }),

@@ -1,4 +1,4 @@
-const {capitalize, kebabCase} = require('lodash');
+const {kebabCase} = require('lodash');
 
 const {getObjectWord} = require('../../drawings/objects');
 const {
@@ -30,7 +30,7 @@ const createPositionCards = (objectIds, positionIds, createInstruction) =>
       return {
         key: kebabCase(`${objectId} ${positionId}`),
         sdText: createInstruction(word, phrase),
-        targetResponse: capitalize(phrase),
+        targetResponse: `The ${word} is ${phrase}`,
         imageRefs: [getPositionPictureName(objectId, positionId)],
       };
     }),
@@ -89,7 +89,7 @@ module.exports = [
     name: 'Tells where: in, on, under',
     level: 2,
     description:
-      'Look for the position word, not just “box” or “there.” Prompt by starting the answer, or by showing the position with your hands.',
+      'Look for the position word, not just “box” or “there.” A short answer such as “in the box” is enough. Prompt by starting the answer, or by showing the position with your hands.',
     cards: createWhereCards(
       ['ball', 'dog', 'duck'],
       ['in', 'on', 'under', 'on_table'],
@@ -100,7 +100,7 @@ module.exports = [
     name: 'Tells where: next to, behind, in front, between',
     level: 3,
     description:
-      'Set up the same scene with a toy and a box, and look at it from the same side as your child. “Beside” and “in the middle” are also correct where they fit.',
+      'Set up the same scene with a toy and a box, and look at it from the same side as your child. A short answer such as “behind the box” is enough. “Beside” and “in the middle” are also correct where they fit.',
     cards: createWhereCards(
       ['teddy_bear', 'cat', 'dog', 'duck'],
       ['next_to', 'behind', 'in_front', 'between'],

@@ -6,7 +6,7 @@ module.exports = [
     name: 'Answers yes or no about an object',
     level: 1,
     description:
-      'Gather a ball, a cup, a shoe, a book and a spoon. Hold up one item and ask. Mix yes and no cards from the start, so that your child has to listen. A nod or a head shake counts.',
+      'Gather a ball, a cup, a shoe, a book and a spoon. Hold up one item and ask. Mix yes and no cards from the start, so that your child has to listen. “Yes” or “no” alone is a full answer, and so is a nod or a head shake.',
     cards: parseCards(`
   ball-yes | Is this a ball? (Hold up a ball.) | Yes, a ball
   ball-no | Is this a ball? (Hold up a shoe.) | No, not a ball

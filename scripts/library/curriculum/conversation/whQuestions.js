@@ -120,7 +120,7 @@ module.exports = [
       'Explain that “when” asks about a time. A picture schedule of the day helps. Accept a time of day, a season or a situation that makes sense.',
     cards: parseCards(`
   breakfast | When do you eat breakfast? | In the morning
-  bed | When do you go to bed? | At night
+  bed | When do you go to bed? | At night, or when I am tired
   stars | When can you see the stars? | At night
   umbrella | When do you use an umbrella? | When it rains
   coat | When do you wear a warm coat? | When it is cold
@@ -181,17 +181,17 @@ module.exports = [
       'These questions share a topic, so your child has to listen to the question word. Stress that word at first, then ask in a normal voice and in random order. Any true answer of the right kind counts.',
     cards: parseCards(`
   lunch-what | What do you eat for lunch? | Names a food
-  lunch-where | Where do you eat lunch? | Names a place
-  lunch-who | Who do you eat lunch with? | Names a person
-  lunch-when | When do you eat lunch? | Names a time
+  lunch-where | Where do you eat lunch? | Tells where they eat
+  lunch-who | Who do you eat lunch with? | Tells who eats with them
+  lunch-when | When do you eat lunch? | Tells when they eat
   play-what | What do you play with? | Names a toy
-  play-where | Where do you play? | Names a place
-  play-who | Who do you play with? | Names a person
-  play-when | When do you play? | Names a time
+  play-where | Where do you play? | Tells where they play
+  play-who | Who do you play with? | Tells who plays with them
+  play-when | When do you play? | Tells when they play
   read-what | What do you like to read? | Names a book
-  read-where | Where do you read? | Names a place
-  read-who | Who reads with you? | Names a person
-  read-when | When do you read? | Names a time
+  read-where | Where do you read? | Tells where they read
+  read-who | Who reads with you? | Tells who reads with them
+  read-when | When do you read? | Tells when they read
 `),
   },
   {

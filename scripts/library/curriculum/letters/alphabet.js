@@ -95,7 +95,7 @@ const createLetterSkills = ({id, label, letters}) => [
     name: `Names lowercase letters ${label}`,
     level: 2,
     description:
-      'Teach a few at a time. Writing the capital beside the letter is a good prompt if your child knows capitals. Mixing up mirror-image letters is common at first.',
+      'The letter name alone is correct; your child need not say “lowercase.” Teach a few at a time. Writing the capital beside the letter is a good prompt if your child knows capitals. Mixing up mirror-image letters is common at first.',
     cards: letters.map(letter => ({
       key: letter,
       sdText: 'What letter is this?',

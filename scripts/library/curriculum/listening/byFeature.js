@@ -72,7 +72,7 @@ module.exports = [
       carrot | Which one is orange and crunchy?
       pizza | Which one has a crust, sauce and cheese?
       grapes | Which ones are small, purple and juicy?
-      soup | Which one is hot and cooks in a pot?
+      soup | Which one is hot and eaten with a spoon?
       hot_dog | Which one comes in a bun?
       pretzel | Which one is twisted and salty?`,
   },

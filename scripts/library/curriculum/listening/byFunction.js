@@ -28,7 +28,7 @@ module.exports = [
       key | Which one unlocks a door?
       spoon | Which one do you eat soup with?
       soap | Which one do you wash your hands with?
-      clock | Which one tells the time?
+      clock | Which one tells time?
       trash_can | Which one do you throw garbage in?
       comb | Which one do you fix your hair with?
       flashlight | Which one helps you see in the dark?`,

@@ -168,8 +168,8 @@ module.exports = [
     level: 3,
     note: 'Sometimes the right answer is to do nothing. Praise that just as much.',
     table: `
-      nose | If you have a nose, clap. | Claps
-      tail | If you have a tail, clap. | Does not clap
+      nose | If you have a nose, jump. | Jumps
+      tail | If you have a tail, jump. | Does not jump
       cow | If a cow says moo, wave. | Waves
       dog | If a dog says meow, wave. | Does not wave
       ice | If ice is cold, touch your head. | Touches head

@@ -13,13 +13,13 @@ module.exports = [
     id: 'listening-photos-familiar',
     name: 'Find familiar animals in photos',
     level: 2,
-    conceptIds: 'dog cat cow duck sheep pig horse chicken owl',
+    conceptIds: 'dog cat cow duck sheep pig horses chickens owl',
   },
   {
     id: 'listening-photos-wild',
     name: 'Find wild animals in photos',
     level: 3,
     conceptIds:
-      'giraffe panda kangaroo koala polar_bear crab parrot crocodile hedgehog moose',
+      'giraffes panda kangaroo koala polar_bear crab parrot crocodile hedgehog moose',
   },
 ].map(createPhotoSkill);

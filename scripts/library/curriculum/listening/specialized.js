@@ -29,7 +29,7 @@ module.exports = [
   },
   {
     id: 'listening-more-meals',
-    name: 'Find more meals',
+    name: 'Find more things to eat',
     level: 3,
     conceptIds:
       'sandwich burrito noodles chicken_leg steak sushi dumpling beans eggplant garlic',

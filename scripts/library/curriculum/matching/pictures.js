@@ -104,14 +104,14 @@ module.exports = [
       name: 'Same kind: wild animals',
       level: 2,
       conceptIds:
-        'elephant lion monkey giraffe zebra kangaroo crocodile penguin owl snake',
+        'elephant lion monkey giraffe tiger kangaroo crocodile penguin owl snake',
     },
     {
       id: 'matching-kind-small-animals',
       name: 'Same kind: water animals and bugs',
       level: 2,
       conceptIds:
-        'fish whale octopus crab turtle butterfly bee spider snail ladybug',
+        'fish whale octopus crab turtle butterfly bee caterpillar snail ladybug',
     },
     {
       id: 'matching-kind-fruit',

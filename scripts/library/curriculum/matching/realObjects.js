@@ -13,14 +13,14 @@ module.exports = [
     level: 1,
     note: 'Set out two or three objects, one of them just like the one you hand over.',
     table: `
-      spoon | Put with the same. (Hand over a spoon.) | Matches spoons
-      cup | Put with the same. (Hand over a cup.) | Matches cups
-      block | Put with the same. (Hand over a block.) | Matches blocks
-      sock | Put with the same. (Hand over a sock.) | Matches socks
-      plate | Put with the same. (Hand over a plate.) | Matches plates
-      shoe | Put with the same. (Hand over a shoe.) | Matches shoes
-      crayon | Put with the same. (Hand over a crayon.) | Matches crayons
-      car | Put with the same. (Hand over a toy car.) | Matches cars`,
+      spoon | Put it with the same one. (Hand over a spoon.) | Matches spoons
+      cup | Put it with the same one. (Hand over a cup.) | Matches cups
+      block | Put it with the same one. (Hand over a block.) | Matches blocks
+      sock | Put it with the same one. (Hand over a sock.) | Matches socks
+      plate | Put it with the same one. (Hand over a plate.) | Matches plates
+      shoe | Put it with the same one. (Hand over a shoe.) | Matches shoes
+      crayon | Put it with the same one. (Hand over a crayon.) | Matches crayons
+      car | Put it with the same one. (Hand over a toy car.) | Matches cars`,
   },
   {
     id: 'matching-sorting',

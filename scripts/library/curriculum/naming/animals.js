@@ -6,7 +6,7 @@ module.exports = [
     name: 'Farm animals',
     level: 1,
     conceptIds: 'cow pig horse sheep duck chicken goat rooster turkey donkey',
-    note: 'Accept “hen” for the chicken.',
+    note: 'Accept “hen” for the chicken. If your child calls the rooster a chicken, agree and give the word “rooster.”',
   },
   {
     id: 'naming-zoo-animals',
@@ -58,7 +58,6 @@ module.exports = [
     name: 'Kinds of birds',
     level: 3,
     conceptIds: 'parrot flamingo peacock eagle swan goose blackbird dove',
-    note: 'If your child says “bird,” agree and ask, “What kind of bird?”',
   },
   {
     id: 'naming-unusual-animals',

@@ -1,8 +1,44 @@
 const {isPlural} = require('../../concepts/labels');
 const {createSkillFactory} = require('../../conceptSkills');
+const {splitWords} = require('../../skillTables');
 
 const NAMING_METHOD =
-  'Show the picture and ask the question once. Wait about three seconds. If your child needs help, say the answer and let them copy you, then give less help each time. A spoken word, a close try, a sign or a speech device all count.';
+  'Show the picture and ask the question once. Wait about three seconds. If your child needs help, say the answer and let them copy you, then give less help each time. A spoken word, a close try, a sign or a speech device all count, and so does another right name for the picture. If the word is true but too wide, such as “bird” for a parrot, agree and ask, “What kind?”';
+
+// "What is it?" has more than one right answer for the pictures of these concepts.
+const LOCATION_CONCEPT_IDS = splitWords(
+  'bank beach campsite church circus city desert factory hospital island school stadium store train_station',
+);
+const WEATHER_CONCEPT_IDS = splitWords('rain snow wind');
+const POINTING_TARGETS = {
+  bowling_pins: 'the pins',
+  finger: 'the raised finger',
+  fishing_pole: 'the pole',
+  hockey_stick: 'the stick',
+  lemur: 'the animal in the middle',
+  lightning: 'the bolt',
+  needle: 'the needle',
+  paddle: 'the paddle',
+  river: 'the water',
+  snorkel: 'the tube',
+  tennis_racket: 'the racket',
+  thumb: 'the thumb',
+  tie: 'the tie',
+};
+
+const getObjectSdText = (word, conceptId) => {
+  if (LOCATION_CONCEPT_IDS.includes(conceptId)) {
+    return 'What place is this?';
+  }
+  if (WEATHER_CONCEPT_IDS.includes(conceptId)) {
+    return 'What kind of weather is this?';
+  }
+  const question = isPlural(conceptId) ? 'What are these?' : 'What is it?';
+  const pointingTarget = POINTING_TARGETS[conceptId];
+  return pointingTarget
+    ? `${question} (Point to ${pointingTarget}.)`
+    : question;
+};
 
 const createNamingFactory = getSdText =>
   createSkillFactory({
@@ -16,8 +52,6 @@ module.exports = {
   NAMING_METHOD,
   createActionSkill: createNamingFactory(() => 'What are they doing?'),
   createFeelingSkill: createNamingFactory(() => 'How do they feel?'),
-  createObjectSkill: createNamingFactory((word, conceptId) =>
-    isPlural(conceptId) ? 'What are these?' : 'What is it?',
-  ),
+  createObjectSkill: createNamingFactory(getObjectSdText),
   createPersonSkill: createNamingFactory(() => 'Who is it?'),
 };

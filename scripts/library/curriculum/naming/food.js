@@ -58,6 +58,6 @@ module.exports = [
     level: 3,
     conceptIds:
       'pie peanut ice pudding snow_cone sushi dumpling curry tamale fortune_cookie eggplant garlic chili_pepper sweet_potato radish',
-    note: 'Start with the ones your family eats.',
+    note: 'Start with the ones your family eats. Accept “flan” for the pudding and “beet” for the radish.',
   },
 ].map(createObjectSkill);

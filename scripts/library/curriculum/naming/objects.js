@@ -34,7 +34,7 @@ module.exports = [
     name: 'Body parts',
     level: 1,
     conceptIds: 'eye nose mouth ear hand foot arm leg tooth tongue',
-    note: 'Afterward, find the same part on yourselves.',
+    note: 'Accept “lips” for the mouth and “muscle” for the arm. Afterward, find the same part on yourselves.',
   },
   {
     id: 'naming-mealtime',
@@ -56,7 +56,7 @@ module.exports = [
     level: 2,
     conceptIds:
       'scarf underwear swimsuit cap flip_flop sandal tie vest tank_top helmet',
-    note: 'Accept “hat” for the cap and “bathing suit” for the swimsuit.',
+    note: 'Accept “hat” for the cap, “shoe” for the sandal and “bathing suit” for the swimsuit.',
   },
   {
     id: 'naming-accessories',
@@ -108,7 +108,7 @@ module.exports = [
     level: 2,
     conceptIds:
       'yo_yo dice video_game doll magic_wand skateboard roller_skate sled boomerang flying_disc',
-    note: 'Accept “controller” and “Frisbee.”',
+    note: 'Accept “die,” “controller” and “Frisbee.”',
   },
   {
     id: 'naming-sports',
@@ -151,11 +151,11 @@ module.exports = [
     name: 'More body parts',
     level: 3,
     conceptIds: 'finger thumb bone brain lungs',
-    note: 'Point to the finger or thumb as you ask. Afterward, point to where each one is on your body.',
+    note: 'Afterward, point to where each one is on your body.',
   },
   {
     id: 'naming-workshop',
-    name: 'Building and sewing',
+    name: 'Workshop and sewing things',
     level: 3,
     conceptIds:
       'bricks chain hook bolt gear needle thread yarn safety_pin fire_extinguisher',
@@ -172,7 +172,7 @@ module.exports = [
     name: 'Science tools',
     level: 3,
     conceptIds:
-      'magnet magnifying_glass microscope telescope goggles test_tube compass scale satellite',
+      'magnet magnifying_glass microscope telescope goggles test_tube compass scale',
   },
   {
     id: 'naming-travel',

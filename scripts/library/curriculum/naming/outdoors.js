@@ -13,6 +13,7 @@ module.exports = [
     name: 'Weather',
     level: 2,
     conceptIds: 'rain snow rainbow lightning wind snowman snowflake tornado',
+    note: 'Accept “rainy,” “snowing,” “windy” and other forms of the word.',
   },
   {
     id: 'naming-nature',
@@ -27,21 +28,20 @@ module.exports = [
     level: 2,
     conceptIds:
       'house school store hospital beach castle tent bridge road city',
-    note: 'Accept “home” and “street.”',
+    note: 'Accept “home,” “shop” and “street.”',
   },
   {
     id: 'naming-plants',
     name: 'Plants',
     level: 3,
     conceptIds: 'cactus palm_tree pine_tree rose sunflower tulip sprout clover',
-    note: 'If your child says “tree” or “flower,” agree and ask, “What kind?”',
   },
   {
     id: 'naming-sky',
     name: 'Sky and space',
     level: 3,
-    conceptIds: 'earth planet night sunrise shooting_star',
-    note: 'Accept “world” for Earth, “city” for the night and “sunset” for the sunrise.',
+    conceptIds: 'earth planet satellite sunrise shooting_star',
+    note: 'Accept “world” for Earth, “Saturn” for the planet and “sunset” for the sunrise.',
   },
   {
     id: 'naming-outings',
@@ -49,6 +49,6 @@ module.exports = [
     level: 3,
     conceptIds:
       'circus ferris_wheel roller_coaster fountain stadium train_station bank church factory island desert river campsite hut statue_of_liberty',
-    note: 'Accept “train” for the station and “camping” for the campsite.',
+    note: 'Accept “station” alone, and “camping” for the campsite.',
   },
 ].map(createObjectSkill);

@@ -51,7 +51,7 @@ module.exports = [
       level: 2,
       conceptIds:
         'climbing writing riding_a_bike taking_a_bath throwing bouncing_a_ball hugging laughing yawning sneezing',
-      note: 'The action word alone is enough at first.',
+      note: 'The action word alone is enough at first. Accept “blowing their nose” for sneezing.',
     },
     {
       id: 'naming-everyday-actions',

@@ -1,3 +1,4 @@
+const {isPlural} = require('../../concepts/labels');
 const {createSkillFactory, parseConceptCards} = require('../../conceptSkills');
 const {NAMING_METHOD} = require('./factories');
 
@@ -6,7 +7,8 @@ const NAMING_DEFAULTS = {domain: 'Naming', presentation: 'picture'};
 const createPhotoSkill = createSkillFactory({
   ...NAMING_DEFAULTS,
   method: `${NAMING_METHOD} Photos show whether a word learned from drawings carries over to the real animal.`,
-  getSdText: () => 'What animal is this?',
+  getSdText: (word, conceptId) =>
+    isPlural(conceptId) ? 'What animals are these?' : 'What animal is this?',
   getImageRefs: conceptId => [`${conceptId}_photo`],
 });
 
@@ -23,14 +25,14 @@ module.exports = [
       id: 'naming-photos-familiar',
       name: 'Familiar animals in photos',
       level: 2,
-      conceptIds: 'dog cat cow duck sheep pig horse chicken bird owl',
+      conceptIds: 'dog cat cow duck sheep pig horses chickens bird owl',
     },
     {
       id: 'naming-photos-wild',
       name: 'Wild animals in photos',
       level: 3,
       conceptIds:
-        'giraffe panda kangaroo koala polar_bear crab parrot crocodile lizard hedgehog moose bison',
+        'giraffes panda kangaroo koala polar_bear crab parrot crocodile lizard hedgehog moose bison',
     },
   ].map(createPhotoSkill),
   ...[

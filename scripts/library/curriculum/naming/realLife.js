@@ -20,7 +20,7 @@ module.exports = [
       spoon | What is this? (Hold up a spoon.) | Spoon
       car | What is this? (Hold up a toy car.) | Car
       sock | What is this? (Hold up a sock.) | Sock
-      keys | What is this? (Hold up your keys.) | Keys
+      keys | What are these? (Hold up your keys.) | Keys
       hat | What is this? (Hold up a hat.) | Hat
       block | What is this? (Hold up a block.) | Block`,
   },

@@ -139,12 +139,12 @@ const namingSkills = [
       ...[1, 2, 4, 6, 7, 9].map(number => ({
         key: `after-${number}`,
         sdText: `What number comes right after ${number}?`,
-        targetResponse: String(number + 1),
+        targetResponse: `${number + 1} (after ${number})`,
       })),
       ...[2, 3, 5, 7, 8, 10].map(number => ({
         key: `before-${number}`,
         sdText: `What number comes right before ${number}?`,
-        targetResponse: String(number - 1),
+        targetResponse: `${number - 1} (before ${number})`,
       })),
     ],
   },

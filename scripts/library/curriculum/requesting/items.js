@@ -14,7 +14,7 @@ module.exports = [
     id: 'requesting-snacks',
     name: 'Asks for snacks and drinks',
     level: 1,
-    note: 'Offer small pieces, so there are many chances to ask.',
+    note: 'Offer small pieces, so there are many chances to ask. Have your child sit to eat, and use only foods they can chew safely and are not allergic to.',
     table: `
       cookie | What do you want?
       juice | What do you want?

@@ -11,7 +11,7 @@ module.exports = [
     id: 'requesting-more',
     name: 'Asks for more',
     level: 1,
-    note: 'As soon as you can, add the name of the thing: “more bubbles.”',
+    note: '“More” alone is enough at first. As soon as you can, add the name of the thing: “more bubbles.”',
     table: `
       bubbles | (Blow bubbles once, then pause.) | More bubbles
       snack | (Give one small piece of a snack, then pause.) | More snack
@@ -39,7 +39,7 @@ module.exports = [
     id: 'requesting-help',
     name: 'Asks for help',
     level: 1,
-    note: 'Step in before your child gets upset.',
+    note: '“Help” alone is a full answer. Step in before your child gets upset.',
     table: `
       jar | (Hand over a favorite toy in a tightly closed container.) | Help with the lid
       wrapper | (Hand over a snack that is still in its wrapper.) | Help with the wrapper
@@ -95,12 +95,12 @@ module.exports = [
     level: 2,
     note: 'Use these when the moment comes up by itself.',
     table: `
-      drink | (After active play.) What do you need? | I want a drink
-      hungry | (Just before a meal.) What do you need? | I want to eat
+      drink | (After active play.) What do you need? | I need a drink
+      hungry | (Just before a meal.) What do you need? | I need to eat
       bathroom | (When your child shows signs of needing the toilet.) What do you need? | Bathroom
       tissue | (When your child has a runny nose.) What do you need? | I need a tissue
       cold | (When your child looks cold.) What do you need? | I need my coat
-      rest | (When your child looks tired.) What do you need? | I want to rest
+      rest | (When your child looks tired.) What do you need? | I need to rest
       hug | (When your child comes close for comfort, open your arms.) | I want a hug`,
   },
   {

@@ -3,7 +3,7 @@ const {parseCards} = require('../../skillTables');
 /** Adds chaining guidance to a skill whose cards are the ordered steps of one routine. */
 const addChainingNote = skill => ({
   ...skill,
-  description: `${skill.description} Each card is one step, so run the cards in order during the real routine. Help with the steps that your child has not learned yet, and fade your help one step at a time.`,
+  description: `${skill.description} Each card is one step, so set the card order to Sequential and teach during the real routine. Help with the steps that your child has not learned yet, and fade your help one step at a time.`,
 });
 
 module.exports = [
