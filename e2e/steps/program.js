@@ -1,6 +1,10 @@
 const escapeRegExp = require('lodash/escapeRegExp');
 
-const {expect} = require('../support');
+const {expect, signIn} = require('../support');
+const {addChild, openChild} = require('./children');
+
+const clickButton = (page, name) =>
+  page.getByRole('button', {name, exact: true}).click();
 
 /** Skill tiles and card rows are labelled "<name>, <details>". */
 const getNamedButton = (page, name) =>
@@ -11,12 +15,12 @@ const searchLibrary = (page, query) =>
 
 /** Starts and ends on Program. */
 const addLibrarySkill = async (page, name) => {
-  await page.getByRole('button', {name: 'Add from library'}).click();
+  await clickButton(page, 'Add from library');
   await searchLibrary(page, name);
   await getNamedButton(page, name).click();
   await page.getByRole('button', {name: /^Add \d+ cards$/}).click();
   await expect(getNamedButton(page, name)).toHaveAccessibleName(/program$/);
-  await page.getByRole('button', {name: 'Back', exact: true}).click();
+  await clickButton(page, 'Back');
   await expect(getNamedButton(page, name)).toHaveAccessibleName(/not started$/);
 };
 
@@ -37,13 +41,22 @@ const setCardStatus = async (page, label, status) => {
   const option = page.getByRole('radio', {name: status, exact: true});
   await option.click();
   await expect(option).toBeChecked();
-  await page.getByRole('button', {name: 'Close', exact: true}).click();
+  await clickButton(page, 'Close');
+};
+
+/** Starts signed out and ends on the empty Program of a new child, Maya. */
+const openNewProgram = async (page, email) => {
+  await signIn(page, email);
+  await addChild(page, 'Maya');
+  await openChild(page, 'Maya');
 };
 
 module.exports = {
   addLibrarySkill,
+  clickButton,
   getNamedButton,
   openCardMenu,
+  openNewProgram,
   openSkill,
   searchLibrary,
   setCardStatus,

@@ -1,6 +1,7 @@
 import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
 import once from 'lodash/once';
+import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 
 import {createLibraryImageKey} from './imageKeys';
@@ -22,7 +23,7 @@ const toCardContent = libraryCard => ({
 const loadSkills = () => require('~/assets/library/skills.json');
 
 /** Returns every library skill with its `cards`, in curriculum order. */
-export const getLibrarySkills = once(() => {
+const getLibrarySkills = once(() => {
   const cardsBySkillId = groupBy(
     require('~/assets/library/cards.json'),
     'skillId',
@@ -66,12 +67,16 @@ const getCardSearch = once(() =>
   ),
 );
 
+const listAllSkills = once(() =>
+  sortBy(getLibrarySkills(), [
+    'level',
+    skill => skill.presentation === 'instruction',
+  ]).map(skill => ({skill, matchingCards: skill.cards})),
+);
+
 const findSkills = query => {
   if (query.trim() === '') {
-    return getLibrarySkills().map(skill => ({
-      skill,
-      matchingCards: skill.cards,
-    }));
+    return listAllSkills();
   }
   return Object.values(groupBy(getCardSearch()(query), 'skill.id')).map(
     matches => ({
@@ -84,7 +89,8 @@ const findSkills = query => {
 /**
  * Searches skills and their cards. A null `domain` or `level` matches all.
  *
- * @returns {{skill: object, matchingCards: object[]}[]} Best match first, or in curriculum order for a blank `query`.
+ * @returns {{skill: object, matchingCards: object[]}[]} Best match first. A blank `query` lists all by level,
+ * with the skills that show something before those that are only spoken.
  */
 export const searchLibrary = ({query = '', domain = null, level = null}) =>
   findSkills(query).filter(

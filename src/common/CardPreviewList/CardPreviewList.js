@@ -6,18 +6,20 @@ import {getCardLabel} from '~/services/program';
 import {colors, radii, spacing} from '~/theme';
 
 const MAX_GRID_LABEL_LENGTH = 14;
+// One for a singular and one for a plural.
+const MAX_GRID_PATTERN_COUNT = 2;
 
-/** A grid shows one short label a card, so it suits only cards that share their instruction or repeat the label in it. */
+const hasShortLabel = card =>
+  getCardLabel(card).length <= MAX_GRID_LABEL_LENGTH;
+
+/** Returns the instruction of `card` without its label, so that "Touch the cow" and "Touch the pig" are equal. */
+const getInstructionPattern = card =>
+  card.sdText.toLowerCase().replace(getCardLabel(card).toLowerCase(), '');
+
+/** The grid omits instructions, so it suits only picture cards that ask nearly the same thing. */
 const isGridSufficient = cards =>
-  cards.every(card => {
-    const label = getCardLabel(card);
-    return (
-      card.imageKey &&
-      label.length <= MAX_GRID_LABEL_LENGTH &&
-      (card.sdText === cards[0].sdText ||
-        card.sdText.toLowerCase().includes(label.toLowerCase()))
-    );
-  });
+  cards.every(card => card.imageKey && hasShortLabel(card)) &&
+  new Set(cards.map(getInstructionPattern)).size <= MAX_GRID_PATTERN_COUNT;
 
 const CardCell = ({card}) => (
   <View role="listitem" style={styles.cell}>

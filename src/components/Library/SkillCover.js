@@ -1,4 +1,5 @@
 import uniqBy from 'lodash/uniqBy';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import {View} from 'react-native';
 
 import {Picture} from '~/common/Picture/Picture';
@@ -8,6 +9,8 @@ import {fonts} from '~/theme';
 import {styles} from './styles';
 
 const MAX_SAMPLE_TEXT_LENGTH = 12;
+// In an instruction, words in parentheses are done and not said.
+const PARENTHESIZED_TEXT = /\s*\([^)]*\)/g;
 
 const Pictures = ({cards, height}) => {
   const [first, second, third] = cards;
@@ -32,6 +35,26 @@ const formatSampleText = cards =>
         ? sample
         : longerSample;
     });
+
+const SpokenSample = ({cards, tone}) => {
+  const text = cards
+    .map(card => card.sdText.replace(PARENTHESIZED_TEXT, '').trim())
+    .find(Boolean);
+  return text ? (
+    <View style={styles.speechBubble}>
+      <Text
+        variant="label"
+        allowFontScaling={false}
+        numberOfLines={2}
+        color={tone.text}
+        style={styles.centered}>
+        {text}
+      </Text>
+    </View>
+  ) : (
+    <MessageCircle size={44} strokeWidth={1.5} color={tone.text} />
+  );
+};
 
 const CoverContent = ({cards, tone, height}) => {
   const pictureCards = uniqBy(
@@ -59,18 +82,7 @@ const CoverContent = ({cards, tone, height}) => {
       </Text>
     );
   }
-  return (
-    <View style={styles.speechBubble}>
-      <Text
-        variant="small"
-        allowFontScaling={false}
-        numberOfLines={3}
-        color={tone.text}
-        style={styles.centered}>
-        {cards[0].sdText}
-      </Text>
-    </View>
-  );
+  return <SpokenSample cards={cards} tone={tone} />;
 };
 
 /** A decorative banner with the first pictures of `cards`, or else their text, or else the first instruction. */

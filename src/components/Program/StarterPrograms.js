@@ -2,6 +2,7 @@ import sumBy from 'lodash/sumBy';
 import {ScrollView, View} from 'react-native';
 
 import {Button} from '~/common/Button/Button';
+import {CardThumbnail} from '~/common/Picture/CardThumbnail';
 import {Heading, Text} from '~/common/Text/Text';
 import {SkillCover} from '~/components/Library/SkillCover';
 import {useChild} from '~/hooks/useChild';
@@ -24,9 +25,9 @@ const StarterTile = ({starterProgram, tone, isDisabled, onStart}) => {
   return (
     <View style={[styles.starterTile, hasTwoPanes && styles.fill]}>
       <SkillCover
-        cards={skills.flatMap(skill => skill.cards)}
+        cards={skills.map(skill => skill.cards[0])}
         tone={tone}
-        height={hasTwoPanes ? 148 : 96}
+        height={hasTwoPanes ? 120 : 96}
       />
       <View style={styles.starterBody}>
         <View>
@@ -39,9 +40,22 @@ const StarterTile = ({starterProgram, tone, isDisabled, onStart}) => {
           </Text>
         </View>
         <Text>{description}</Text>
-        <Text variant="caption" style={styles.growing}>
-          {skills.map(skill => skill.name).join(' · ')}
-        </Text>
+        {hasTwoPanes ? (
+          <View style={styles.starterSkills}>
+            {skills.map(skill => (
+              <View key={skill.id} style={styles.starterSkill}>
+                <CardThumbnail card={skill.cards[0]} size={32} />
+                <Text variant="caption" style={styles.fill}>
+                  {skill.name}
+                </Text>
+              </View>
+            ))}
+          </View>
+        ) : (
+          <Text variant="caption">
+            {skills.map(skill => skill.name).join(' · ')}
+          </Text>
+        )}
         <Button
           label={t('program.starter.start', {name})}
           disabled={isDisabled}

@@ -60,5 +60,7 @@ export const styles = StyleSheet.create({
   starterIntroduction: {marginTop: spacing.sm, gap: spacing.xs},
   starterTiles: {gap: spacing.lg},
   starterTile: {...tileStyle, overflow: 'hidden'},
+  starterSkills: {flexGrow: 1, gap: spacing.xs},
+  starterSkill: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   starterBody: {flexGrow: 1, padding: spacing.lg + spacing.xs, gap: spacing.md},
 });

@@ -1,30 +1,33 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {memo} from 'react';
 import {View} from 'react-native';
 import Sortable from 'react-native-sortables';
 
+import {Badge} from '~/common/Badge/Badge';
+import {StatusBadge} from '~/common/Badge/StatusBadge';
 import {CardThumbnail} from '~/common/Picture/CardThumbnail';
 import {Text} from '~/common/Text/Text';
 import {Touchable} from '~/common/Touchable/Touchable';
-import {useLayout} from '~/hooks/useLayout';
 import {t} from '~/localization';
 import {getCardLabel} from '~/services/program';
-import {colors} from '~/theme';
+import {colors, tones} from '~/theme';
 
-import {CardStatusBadge} from './CardStatusBadge';
 import {styles} from './styles';
+
+/** Returns the instruction of a card that has nothing else to tell it from others, or null. */
+const formatInstruction = card =>
+  !card.imageKey && !card.displayText && card.targetResponse
+    ? t('skillDetail.instruction', {text: card.sdText})
+    : null;
 
 export const CardRow = memo(
   ({card, progressText, isReviewNeeded, hasHandle, onOpen}) => {
-    const {isTablet} = useLayout();
     const label = getCardLabel(card);
+    const instruction = formatInstruction(card);
     const statusText = isReviewNeeded
       ? t('skillDetail.needsReview')
       : t(`teaching.statuses.${card.status}`);
-    const isTextOnly = !card.imageKey && !card.displayText;
-    const badge = (
-      <CardStatusBadge status={card.status} isReviewNeeded={isReviewNeeded} />
-    );
     return (
       <View style={styles.row}>
         {hasHandle && (
@@ -33,28 +36,37 @@ export const CardRow = memo(
           </Sortable.Handle>
         )}
         <Touchable
-          aria-label={[label, statusText, progressText ?? ''].join(', ')}
+          aria-label={[label, statusText, instruction, progressText]
+            .filter(Boolean)
+            .join(', ')}
           style={styles.rowContent}
           onPress={() => onOpen(card.id)}>
           <CardThumbnail card={card} />
-          <View style={styles.fill}>
+          <View style={styles.rowText}>
             <View style={styles.rowTitle}>
               <Text variant="strong" numberOfLines={2} style={styles.rowLabel}>
                 {label}
               </Text>
-              {!isTablet && badge}
+              {isReviewNeeded ? (
+                <Badge
+                  icon={TriangleAlert}
+                  label={statusText}
+                  tone={tones.amber}
+                />
+              ) : (
+                <StatusBadge status={card.status} />
+              )}
             </View>
-            {isTextOnly && card.targetResponse && (
+            {instruction && (
               <Text
                 variant="caption"
                 color={colors.textPrimary}
                 numberOfLines={2}>
-                {t('skillDetail.instruction', {text: card.sdText})}
+                {instruction}
               </Text>
             )}
             {progressText && <Text variant="caption">{progressText}</Text>}
           </View>
-          {isTablet && badge}
         </Touchable>
       </View>
     );

@@ -66,6 +66,7 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
+  rowText: {flex: 1, gap: 2},
   rowTitle: {
     flexDirection: 'row',
     flexWrap: 'wrap',
