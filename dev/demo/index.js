@@ -5,6 +5,8 @@ const ROOT_DIRECTORY = path.join(__dirname, '../..');
 
 require('@babel/register')({
   cwd: ROOT_DIRECTORY,
+  // Its source map support would replace Playwright's and misplace every stack trace.
+  sourceMaps: false,
   only: ['src', 'testing', 'dev/demo/history'].map(directory =>
     path.join(ROOT_DIRECTORY, directory),
   ),

@@ -2,9 +2,16 @@ import {UnexpectedBodyError} from './httpClient';
 
 /** @typedef {import('./apiTypes').paths} Paths */
 
+/** A full batch is about 500 KB, which takes over a minute on a slow connection. */
+const PUSH_TIMEOUT_MS = 120_000;
+
 /** Resolves to {epoch, results}, with one result per change, in order. @see {Paths['/sync']} */
 export const postChanges = async (http, changes) => {
-  const {data} = await http.post('/sync', {changes});
+  const {data} = await http.post(
+    '/sync',
+    {changes},
+    {timeout: PUSH_TIMEOUT_MS},
+  );
   if (!data?.epoch || data.results?.length !== changes.length) {
     throw new UnexpectedBodyError(
       `POST /sync did not return ${changes.length} results.`,
