@@ -23,7 +23,7 @@ const toCardContent = libraryCard => ({
 const loadSkills = () => require('~/assets/library/skills.json');
 
 /** Returns every library skill with its `cards`, in curriculum order. */
-const getLibrarySkills = once(() => {
+export const getLibrarySkills = once(() => {
   const cardsBySkillId = groupBy(
     require('~/assets/library/cards.json'),
     'skillId',
