@@ -14,6 +14,7 @@ from cardlark.celery_app import create_celery_app
 from cardlark.database import build_sqlalchemy_url, db
 from cardlark.errors import register_error_handlers
 from cardlark.extensions import compress, jwt, limiter, mail, migrate, socketio
+from cardlark.media import routes as media_routes
 from cardlark.reports import routes as report_routes
 from cardlark.reports.schemas import register_report_schemas
 from cardlark.sync import routes as sync_routes
@@ -26,6 +27,7 @@ BLUEPRINTS = [
     health.blueprint,
     auth_routes.blueprint,
     sync_routes.blueprint,
+    media_routes.blueprint,
     report_routes.blueprint,
 ]
 

@@ -8,6 +8,7 @@ from flask import Flask
 
 TASK_MODULES = [
     "cardlark.auth.tasks",
+    "cardlark.media.tasks",
     "cardlark.reports.tasks",
 ]
 
@@ -16,6 +17,10 @@ BEAT_SCHEDULE = {
         "task": "cardlark.reports.tasks.send_due_reports",
         "schedule": timedelta(seconds=10),
         "options": {"expires": 10},
+    },
+    "delete-unreferenced-images": {
+        "task": "cardlark.media.tasks.delete_unreferenced_images",
+        "schedule": timedelta(hours=6),
     },
     "delete-expired-credentials": {
         "task": "cardlark.auth.tasks.delete_expired_credentials",

@@ -1,0 +1,1 @@
+"""Uploaded and fetched pictures, stored as JPEG files."""
