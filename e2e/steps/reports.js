@@ -16,9 +16,9 @@ const chooseReportDate = async (page, localDate) => {
   await page.getByRole('button', {name: 'Done'}).click();
 };
 
-/** Returns the rendered trial, reinforcer and behavior rows. Each is labelled "<title>, <detail>, <time>". */
+/** Returns the rendered trial, reinforcer and behavior rows. */
 const getEventRows = page =>
-  page.getByRole('button', {name: /, \d+:\d\d:\d\d [AP]M( UTC\S+)?$/});
+  page.getByRole('button', {name: /\d+:\d\d:\d\d [AP]M/});
 
 /** Returns the total whose `name` is, for example, "76% Independent". */
 const getTotal = (page, name) => page.getByRole('group', {name, exact: true});

@@ -114,7 +114,7 @@ def _describe_status_change(event: Event) -> tuple[str, str]:
     cause = "Set by hand" if event["setBy"] == "manual" else None
     return (
         _join_parts(f"{event['cardLabel']} is now {STATUSES[event['toStatus']]}"),
-        _join_parts(event["skillName"], f"Was {STATUSES[event['fromStatus']]}", cause),
+        _join_parts(event["skillName"], f"Previously {STATUSES[event['fromStatus']]}", cause),
     )
 
 

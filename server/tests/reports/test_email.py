@@ -46,7 +46,7 @@ def test_events_are_listed_in_order_of_time(send_events):
         "9:01:00 AM  Cow · Correct (Farm animals · Verbal prompt · Correction)",
         "9:02:00 AM  Bubbles (Reinforcer)",
         "9:03:00 AM  Left the table · 1 min 30 sec · Mild (Before: Demand placed)",
-        "9:05:00 AM  Cow is now acquired (Farm animals · Was in training · Set by hand)",
+        "9:05:00 AM  Cow is now acquired (Farm animals · Previously in training · Set by hand)",
     ]
 
 

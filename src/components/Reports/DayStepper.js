@@ -32,7 +32,7 @@ export const DayStepper = ({date, today, maxDate, onChange}) => {
   const [isPicking, setIsPicking] = useState(false);
   const label = formatDay(date, today);
   return (
-    <View style={[styles.stepper, !isTablet && styles.grow]}>
+    <View style={[styles.stepper, !isTablet && styles.phoneStepper]}>
       <IconButton
         icon={ChevronLeft}
         label={t('reports.date.previous')}
@@ -40,10 +40,15 @@ export const DayStepper = ({date, today, maxDate, onChange}) => {
       />
       <Touchable
         aria-label={t('reports.date.chooseLabel', {date: label})}
-        style={[styles.stepperDate, isTablet && styles.wideStepperDate]}
+        style={[
+          styles.stepperDate,
+          isTablet ? styles.tabletStepperDate : styles.fill,
+        ]}
         onPress={() => setIsPicking(true)}>
         {isTablet && <Calendar size={18} color={colors.textPrimary} />}
-        <Text variant="label">{label}</Text>
+        <Text variant="label" style={styles.centered}>
+          {label}
+        </Text>
       </Touchable>
       <IconButton
         icon={ChevronRight}

@@ -5,15 +5,18 @@ import {Button} from '~/common/Button/Button';
 import {ConfirmDialog} from '~/common/Overlay/ConfirmDialog';
 import {useChild} from '~/hooks/useChild';
 import {useCommand} from '~/hooks/useCommand';
+import {useLayout} from '~/hooks/useLayout';
 import {t} from '~/localization';
 import {sendReport} from '~/store/reports/reportsActions';
 
 import {RecipientsDialog} from './RecipientsDialog';
+import {styles} from './styles';
 
 /** Queues the email for `date`. It first asks for recipients if there are none, and before sending a second copy. */
-export const EmailButton = ({date, reportSend, ...buttonProps}) => {
+export const EmailButton = ({date, reportSend, disabled}) => {
+  const {isTablet} = useLayout();
   const child = useChild();
-  const [queueReport, isQueueing] = useCommand(sendReport);
+  const [queueReport] = useCommand(sendReport);
   const [dialog, setDialog] = useState(null);
   const closeDialog = () => setDialog(null);
   const queueEmail = () => queueReport({childId: child.id, date});
@@ -32,11 +35,11 @@ export const EmailButton = ({date, reportSend, ...buttonProps}) => {
     <>
       <Button
         variant="primary"
-        icon={Mail}
+        icon={isTablet ? Mail : undefined}
         label={t('reports.email.send')}
-        isLoading={isQueueing}
+        disabled={disabled}
+        style={!isTablet && styles.grow}
         onPress={handlePress}
-        {...buttonProps}
       />
       {dialog === 'recipients' && (
         <RecipientsDialog onSend={queueEmail} onClose={closeDialog} />

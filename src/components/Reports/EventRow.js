@@ -68,7 +68,6 @@ export const EventRow = memo(({event, showsUtcOffset, onSelect}) => {
     </View>
   ) : (
     <Touchable
-      aria-label={`${title}, ${detail}, ${time}`}
       accessibilityHint={t('reports.events.editHint')}
       style={styles.eventRow}
       onPress={() => onSelect(event)}>

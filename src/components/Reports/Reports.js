@@ -7,7 +7,6 @@ import {ErrorState} from '~/common/EmptyState/ErrorState';
 import {LoadingState} from '~/common/EmptyState/LoadingState';
 import {ChildTabScreen} from '~/components/ChildHome/ChildTabScreen';
 import {useChild} from '~/hooks/useChild';
-import {useLayout} from '~/hooks/useLayout';
 import {useToday} from '~/hooks/useToday';
 import {t} from '~/localization';
 import {
@@ -19,13 +18,11 @@ import {DayReport} from './DayReport';
 import {DayStepper} from './DayStepper';
 import {EmailButton} from './EmailButton';
 import {EmptyDay} from './EmptyDay';
-import {styles} from './styles';
 import {useDayEvents} from './useDayEvents';
 
 const FocusedReports = () => {
   const child = useChild();
   const today = useToday();
-  const {isTablet} = useLayout();
   const [date, setDate] = useState(today);
   const {events, hasFailed, retry} = useDayEvents(child.id, date);
   const reportSend = useSelector(state =>
@@ -73,7 +70,6 @@ const FocusedReports = () => {
             date={date}
             reportSend={reportSend}
             disabled={!events?.length}
-            style={!isTablet && styles.grow}
           />
         </>
       }>

@@ -35,7 +35,6 @@ const SkillResult = ({skill: {label, counts, cards}}) => {
   return (
     <View>
       <Touchable
-        aria-label={t('reports.skills.label', {name: label, ...counts})}
         aria-expanded={isExpanded}
         style={styles.row}
         onPress={() => setIsExpanded(!isExpanded)}>

@@ -12,6 +12,7 @@ export const styles = StyleSheet.create({
   fill: {flex: 1},
   grow: {flexGrow: 1},
   shrink: {flexShrink: 1},
+  centered: {textAlign: 'center'},
   stack: {gap: spacing.lg},
   rowTitle: {fontFamily: fonts.medium},
 
@@ -31,13 +32,13 @@ export const styles = StyleSheet.create({
   },
   stepperDate: {
     ...row,
-    flexGrow: 1,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
     gap: spacing.sm,
   },
   // The arrows stay under the finger as the label's width changes.
-  wideStepperDate: {minWidth: 144},
+  tabletStepperDate: {minWidth: 144},
+  phoneStepper: {flexGrow: 4, flexBasis: 188},
 
   totals: {flexDirection: 'row', gap: spacing.lg},
   total: {

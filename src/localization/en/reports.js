@@ -33,7 +33,6 @@ export const reports = {
     hint: 'Correct trials, prompted ones included',
     score: '{{correctCount}} of {{trialCount}}',
     independent: '{{independentCorrectCount}} independent',
-    label: '{{name}}: {{correctCount}} of {{trialCount}} correct',
   },
   statusChanges: {
     title: 'Status changes',
@@ -64,7 +63,7 @@ export const reports = {
     minutes_other: '{{count}} minutes',
     minutesAndSeconds: '{{minutes}} min {{seconds}} sec',
     statusChange: '{{card}} is now {{status}}',
-    previousStatus: 'Was {{status}}',
+    previousStatus: 'Previously {{status}}',
     setByHand: 'Set by hand',
     editHint: 'Edit or delete',
   },

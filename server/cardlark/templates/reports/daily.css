@@ -17,7 +17,7 @@ small { font-size: 13px; font-weight: normal; color: #5b6679; }
 .score small { display: inline-block; width: 40px; }
 .skill { font-weight: bold; }
 .rows .card th { padding-left: 12px; font-weight: normal; }
-.time { width: 84px; font-size: 13px; color: #5b6679; }
+.time { width: 84px; font-size: 13px; font-weight: normal; color: #5b6679; }
 .mark { width: 38px; }
 .mark b { display: block; width: 28px; border-radius: 14px; line-height: 28px; text-align: center; background: #ecedf0; color: #4f5b70; }
 .correct b { background: #e0f3e8; color: #14693f; }
@@ -25,6 +25,7 @@ small { font-size: 13px; font-weight: normal; color: #5b6679; }
 .reinforcementEvent b { background: #fff1cf; color: #7a4b00; }
 .abcEvent b { background: #fdebe3; color: #a93714; }
 .statusChange b { background: #efe8fb; color: #6b42b8; }
+.mark + td { line-height: 19px; }
 .session { font-weight: bold; }
 .session b { background: #12203a; color: #ffffff; }
 .footer { padding: 8px 20px; text-align: center; }

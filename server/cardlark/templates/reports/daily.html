@@ -79,7 +79,7 @@
 <div class="tile">
 <h2>Notes</h2>
 {%- for line in note_lines %}
-<p><small>{{ line.title }} · {{ line.time }} · {{ line.detail }}</small>
+<p><small>{{ line.title }} at {{ line.time }}</small>
 {%- for note_line in line.notes.splitlines() %}<br>{{ note_line }}{% endfor %}</p>
 {%- endfor %}
 </div>
