@@ -1,0 +1,47 @@
+const {openChild} = require('../steps/children');
+const {getTableValues, openGraphs} = require('../steps/graphs');
+const {
+  addSessionRecords,
+  createProgramRecords,
+  getPastDate,
+  seedRecords,
+} = require('../steps/seed');
+const {expect, signIn, test} = require('../support');
+
+const CORRECT = {result: 'correct'};
+const INCORRECT = {result: 'incorrect'};
+
+test('acceptance check 11: graph', async ({page, email}) => {
+  const records = createProgramRecords();
+  addSessionRecords(records, getPastDate(5), [
+    CORRECT,
+    INCORRECT,
+    INCORRECT,
+    INCORRECT,
+  ]);
+  addSessionRecords(records, getPastDate(3), [CORRECT, INCORRECT]);
+  addSessionRecords(records, getPastDate(1), [CORRECT, CORRECT, CORRECT]);
+  await seedRecords(email, records);
+  await signIn(page, email);
+  await openChild(page, 'Maya');
+  await openGraphs(page);
+
+  await page.getByRole('radio', {name: '7 days'}).click();
+  await page.getByRole('radio', {name: 'Line graph'}).click();
+  await page.getByRole('button', {name: 'Save graph'}).click();
+
+  await expect(
+    page.getByRole('img', {name: 'Percent correct: 3 points'}),
+  ).toBeVisible();
+  await expect(
+    page.getByRole('button', {
+      name: 'Open graph: All skills, Percent correct · 7 days',
+    }),
+  ).toBeVisible();
+  await page.getByRole('radio', {name: 'Table'}).click();
+  await expect(getTableValues(page)).toHaveText([
+    '100% · 3 of 3',
+    '50% · 1 of 2',
+    '25% · 1 of 4',
+  ]);
+});
