@@ -67,6 +67,9 @@ const getCardSearch = once(() =>
   ),
 );
 
+/** Builds a small part of the search index, and returns whether the index is complete. */
+export const indexNextLibraryBatch = () => getCardSearch().indexNextBatch();
+
 const listAllSkills = once(() =>
   sortBy(getLibrarySkills(), [
     'level',

@@ -36,3 +36,10 @@ test('finds pictures by their whole label', () => {
 test('finds no picture for part of a label', () => {
   expect(findLibraryImageKeys('eleph')).toEqual([]);
 });
+
+test('lists beginner skills that show something first', () => {
+  const [{skill}] = searchLibrary({});
+
+  expect(skill.level).toBe(1);
+  expect(skill.presentation).not.toBe('instruction');
+});

@@ -5,6 +5,7 @@ import pluralize from 'pluralize';
 import {foldText} from '~/utils/text';
 
 const MAX_QUERY_LENGTH = 200;
+const BATCH_SIZE = 100;
 
 /** Returns a comparison key for a word or phrase that ignores case, accents and a plural ending. */
 export const createSearchKey = text => {
@@ -23,6 +24,8 @@ const getIndexTerms = word => [
  *
  * @returns {(query: string) => object[]} A function that returns the items with a word that starts with each word
  * of `query`, best match first, ignoring case, accents and plurals. A blank query returns `items`.
+ * The first query builds the index. To spread that work out beforehand, call the function's `indexNextBatch()`
+ * until it returns true.
  */
 export const createSearch = (items, fieldWeights) => {
   const index = new MiniSearch({
@@ -35,10 +38,26 @@ export const createSearch = (items, fieldWeights) => {
       prefix: true,
     },
   });
-  index.addAll(items.map((item, id) => ({...item, id})));
-
-  return query => {
-    const text = foldText(query).slice(0, MAX_QUERY_LENGTH);
-    return text === '' ? items : index.search(text).map(({id}) => items[id]);
+  const indexItems = count => {
+    const firstId = index.documentCount;
+    index.addAll(
+      items
+        .slice(firstId, firstId + count)
+        .map((item, offset) => ({...item, id: firstId + offset})),
+    );
   };
+
+  const searchItems = query => {
+    const text = foldText(query).slice(0, MAX_QUERY_LENGTH);
+    if (text === '') {
+      return items;
+    }
+    indexItems(items.length);
+    return index.search(text).map(({id}) => items[id]);
+  };
+  const indexNextBatch = () => {
+    indexItems(BATCH_SIZE);
+    return index.documentCount === items.length;
+  };
+  return Object.assign(searchItems, {indexNextBatch});
 };

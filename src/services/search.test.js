@@ -39,3 +39,13 @@ test('returns every item for a blank query', () => {
 test.each(['(*', '__proto__', 'constructor'])('finds nothing for %s', query => {
   expect(searchLabels(query)).toEqual([]);
 });
+
+test('finds an item beyond the batches indexed so far', () => {
+  const items = Array.from({length: 250}, (_item, index) => ({
+    label: `w${index}`,
+  }));
+  const searchItems = createSearch(items, {label: 1});
+  searchItems.indexNextBatch();
+
+  expect(searchItems('w249')).toEqual([{label: 'w249'}]);
+});

@@ -14,6 +14,7 @@ import {LibraryGrid} from './LibraryGrid';
 import {LevelFilter, LibraryHeader} from './LibraryHeader';
 import {PreviewPane, PreviewSheet} from './SkillPreview';
 import {styles} from './styles';
+import {useLibraryIndexing} from './useLibraryIndexing';
 
 const NO_FILTERS = {query: '', domain: null, level: null};
 
@@ -31,6 +32,8 @@ export const Library = ({navigation}) => {
     () => new Map(program.map(({skill}) => [skill.sourceLibraryId, skill.id])),
     [program],
   );
+
+  useLibraryIndexing();
 
   const selectSkill = useCallback(id => {
     Keyboard.dismiss();

@@ -42,7 +42,7 @@ export const skillDetail = {
     delete: {
       title: 'Delete “{{label}}”?',
       message:
-        'It leaves the program and future sessions. Past trials stay in Reports and Graphs.',
+        'It leaves the program, and photos that you added to it are erased. Past trials stay in Reports and Graphs.',
       confirm: 'Delete',
       done: 'Card deleted',
     },

@@ -32,6 +32,6 @@ export const skillForm = {
   delete: 'Delete skill',
   deleteTitle: 'Delete {{name}}?',
   deleteMessage:
-    'The skill and its cards leave the program. Past trials stay in Reports and Graphs.',
+    'The skill and its cards leave the program, and photos that you added to them are erased. Past trials stay in Reports and Graphs.',
   deleted: 'Skill deleted',
 };

@@ -1,0 +1,104 @@
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+
+import App from '~/App';
+import {createCard} from '~testing/factories';
+import {seedAccount} from '~testing/seedAccount';
+import {createSignedInPlatform, offlineNetwork} from '~testing/startApp';
+import {CARD, CHILD, PROGRAM, SKILL} from '~testing/teaching';
+
+const press = async (role, name) => {
+  const control = await screen.findByRole(role, {name});
+  await act(async () => fireEvent.press(control));
+};
+
+const pressButton = name => press('button', name);
+
+const openProgram = async records => {
+  const platform = await createSignedInPlatform();
+  await seedAccount(platform, records);
+  render(<App platform={platform} network={offlineNetwork} />);
+  await pressButton(/^Open Maya/);
+};
+
+const openCowMenu = async records => {
+  await openProgram(records);
+  await pressButton(/^Farm animals, /);
+  await pressButton(/^Cow, /);
+};
+
+const createSiblingCard = fields =>
+  createCard({childId: CHILD.id, skillId: SKILL.id, sortOrder: 1, ...fields});
+
+it('marks a library skill once it is added', async () => {
+  await openProgram({child: [CHILD]});
+  await pressButton('Add from library');
+  fireEvent.changeText(
+    screen.getByLabelText('Search skills and cards'),
+    'zoo animal',
+  );
+  await pressButton(/^Zoo animals, /);
+
+  await pressButton('Add 10 cards');
+
+  expect(await screen.findByText('In Maya’s program')).toBeOnTheScreen();
+});
+
+it('moves a card without dragging', async () => {
+  await openCowMenu({
+    ...PROGRAM,
+    card: [CARD, createSiblingCard({targetResponse: 'Pig'})],
+  });
+
+  await pressButton('Move down');
+
+  expect(await screen.findByText('Card 2 of 2')).toBeOnTheScreen();
+});
+
+it('reopens a mastered card after asking', async () => {
+  await openCowMenu({...PROGRAM, card: [{...CARD, status: 'mastered'}]});
+
+  await pressButton('Reopen');
+  await screen.findByText('Teach “Cow” again?');
+  await pressButton('Reopen');
+
+  expect(
+    await screen.findByText('2 sessions at 80% to acquire'),
+  ).toBeOnTheScreen();
+});
+
+it('offers to add cards once the last one is deleted', async () => {
+  await openCowMenu(PROGRAM);
+
+  await pressButton('Delete card');
+  await pressButton('Delete');
+
+  expect(await screen.findByText(/^Make one with a picture/)).toBeOnTheScreen();
+});
+
+it('applies a skill’s own criteria', async () => {
+  await openProgram(PROGRAM);
+  await pressButton(/^Farm animals, /);
+  await pressButton('Edit skill');
+
+  await press('switch', 'Use different criteria for this skill');
+  fireEvent.changeText(screen.getByLabelText('Mastered at (% correct)'), '100');
+  await pressButton('Save');
+
+  expect(
+    await screen.findByText('Mastered at 100% in 3 sessions in a row'),
+  ).toBeOnTheScreen();
+});
+
+it('adds a pasted list of cards', async () => {
+  await openProgram(PROGRAM);
+  await pressButton(/^Farm animals, /);
+  await pressButton('Add a list');
+
+  fireEvent.changeText(
+    screen.getByLabelText('Cards, one on each line'),
+    'Pig\nHen',
+  );
+  await pressButton('Save');
+
+  expect(await screen.findByText('All 3')).toBeOnTheScreen();
+});
