@@ -5,6 +5,7 @@ import {
   createRequiredTextSchema,
 } from '~/common/Field/schemas';
 import {t} from '~/localization';
+import {CARD_TEXT_LIMITS} from '~/services/constants';
 import {getCardImageKeys} from '~/services/program';
 import {NEW_CARD_FIELDS} from '~/store/program/cardOperations';
 
@@ -19,11 +20,13 @@ const colorSchema = z
 
 export const cardSchema = z.object({
   sdText: createRequiredTextSchema({
-    max: 300,
+    max: CARD_TEXT_LIMITS.sdText,
     requiredMessage: t('cardForm.sdTextRequired'),
   }),
-  targetResponse: createOptionalTextSchema({max: 300}),
-  displayText: createOptionalTextSchema({max: 100}),
+  targetResponse: createOptionalTextSchema({
+    max: CARD_TEXT_LIMITS.targetResponse,
+  }),
+  displayText: createOptionalTextSchema({max: CARD_TEXT_LIMITS.displayText}),
   imageKeys: z.array(z.string()).max(MAX_PICTURE_COUNT),
   bgColor: colorSchema,
   textColor: colorSchema,

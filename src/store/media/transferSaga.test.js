@@ -1,0 +1,218 @@
+import {selectValue} from '~/store/values/valuesSlice';
+import {
+  addCardPhoto,
+  CARD,
+  createMediaServer,
+  getImagePath,
+  importPhoto,
+  RECORDS,
+  saveCardImage,
+  startMediaDevice,
+  waitForFile,
+  waitForStorageKey,
+} from '~testing/media';
+import {waitForState} from '~testing/startApp';
+
+import {UNVERIFIED_IMAGE_IDS_KEY} from './imageOperations';
+import {selectImageSource} from './mediaSelectors';
+import {saveCardWithImages} from './mediaSlice';
+
+let server;
+let device;
+
+beforeEach(async () => {
+  server = createMediaServer();
+  device = await startMediaDevice(server, {records: RECORDS});
+  await device.sync();
+});
+
+const getUri = (source, imageId) =>
+  source.select(state => selectImageSource(state, imageId))?.uri;
+
+const waitForVerification = () =>
+  waitForState(
+    device.store,
+    state => selectValue(state, UNVERIFIED_IMAGE_IDS_KEY).length === 0,
+  );
+
+/** Resolves to the ids of two photos on CARD. */
+const addTwoPhotos = async () => {
+  const ids = [await importPhoto(device), await importPhoto(device)];
+  await device.dispatch(
+    saveCardWithImages({
+      id: CARD.id,
+      imageKey: ids[0],
+      extraImageKeys: [ids[1]],
+    }),
+  );
+  return ids;
+};
+
+/** Resolves once the server holds the record and the file of a new photo. */
+const addSyncedPhoto = async () => {
+  const imageId = await addCardPhoto(device);
+  await device.sync();
+  await waitForStorageKey(device, imageId, 'key-1');
+  await device.sync();
+  await waitForVerification();
+  return imageId;
+};
+
+describe('an upload', () => {
+  it('waits offline while the local file shows, and runs on reconnection', async () => {
+    device.network.isOnline = false;
+    const imageId = await addCardPhoto(device);
+    expect(getUri(device, imageId)).toBe(
+      `file:///documents/${getImagePath(imageId)}`,
+    );
+
+    device.network.isOnline = true;
+    await device.sync();
+    await waitForStorageKey(device, imageId, 'key-1');
+    await device.sync();
+
+    expect(server.account.listRecords('image')).toMatchObject([
+      {id: imageId, storageKey: 'key-1'},
+    ]);
+  });
+
+  it('shows and uploads after the documents directory moved and temporary files were purged', async () => {
+    device.network.isOnline = false;
+    const imageId = await addCardPhoto(device);
+    device.stop();
+    const {files} = device.platform;
+    files.getUri.mockImplementation(async path => `file:///moved/${path}`);
+
+    const relaunched = await startMediaDevice(server, {
+      platform: device.platform,
+    });
+    await waitForStorageKey(relaunched, imageId, 'key-1');
+
+    expect(getUri(relaunched, imageId)).toBe(
+      `file:///moved/${getImagePath(imageId)}`,
+    );
+    expect(files.createUploadPart.mock.calls).toEqual([
+      [getImagePath(imageId)],
+    ]);
+  });
+
+  it.each([
+    ['is refused', () => ({status: 422})],
+    ['times out', () => Promise.reject(new Error('Timeout'))],
+  ])('that always %s does not block the next', async (_name, fail) => {
+    const [failingId, nextId] = await addTwoPhotos();
+    const {createUploadPart} = device.platform.files;
+    device.network.intercept = ({route}, handle) =>
+      route === 'POST /media' &&
+      createUploadPart.mock.lastCall[0] === getImagePath(failingId)
+        ? fail()
+        : handle();
+
+    await device.sync();
+    await device.sync();
+    await waitForStorageKey(device, nextId, 'key-1');
+
+    expect(device.getRecord('image', failingId).storageKey).toBeNull();
+  });
+
+  it('does not restore an image that was removed meanwhile', async () => {
+    const imageId = await addCardPhoto(device);
+    const uploadFinished = new Promise(resolve => {
+      device.network.intercept = async ({route}, handle) => {
+        if (route === 'POST /media') {
+          await saveCardImage(device, null);
+          resolve();
+        }
+        return handle();
+      };
+    });
+
+    await device.sync();
+    await uploadFinished;
+    await device.sync();
+
+    expect(device.getRecord('image', imageId)).toBeNull();
+  });
+
+  it('is repeated if the server dropped the file before the record arrived', async () => {
+    const imageId = await addCardPhoto(device);
+    device.network.intercept = ({route}, handle) => {
+      device.network.isOnline = route !== 'POST /media';
+      return handle();
+    };
+    await device.sync();
+    await waitForStorageKey(device, imageId, 'key-1');
+    server.storageKeys.clear();
+
+    device.network.intercept = (_request, handle) => handle();
+    device.network.isOnline = true;
+    await device.sync();
+    await waitForStorageKey(device, imageId, 'key-2');
+
+    expect([...server.storageKeys]).toEqual(['key-2']);
+  });
+});
+
+describe('a download', () => {
+  it('runs ahead of use, so the picture shows after an offline relaunch', async () => {
+    const imageId = await addSyncedPhoto();
+    const otherDevice = await startMediaDevice(server);
+    await waitForFile(otherDevice, imageId);
+    otherDevice.stop();
+
+    const relaunched = await startMediaDevice(server, {
+      platform: otherDevice.platform,
+      isOnline: false,
+    });
+    await waitForFile(relaunched, imageId);
+
+    expect(getUri(relaunched, imageId)).toBe(
+      `file:///documents/${getImagePath(imageId)}`,
+    );
+  });
+
+  it('of a missing file does not block the next', async () => {
+    const [missingId, nextId] = await addTwoPhotos();
+    await device.sync();
+    await waitForStorageKey(device, nextId, 'key-2');
+    await device.sync();
+    await waitForVerification();
+    server.storageKeys.delete('key-1');
+
+    const otherDevice = await startMediaDevice(server);
+    await waitForFile(otherDevice, nextId);
+
+    expect(getUri(otherDevice, missingId)).toBeUndefined();
+  });
+});
+
+describe('after a restore from backup', () => {
+  it('a file that the server lost is uploaded again', async () => {
+    const restoreBackup = server.account.createBackup();
+    const imageId = await addSyncedPhoto();
+    restoreBackup();
+    server.storageKeys.clear();
+
+    await device.sync();
+    await waitForStorageKey(device, imageId, 'key-2');
+    await device.sync();
+
+    expect(server.account.listRecords('image')).toMatchObject([
+      {storageKey: 'key-2'},
+    ]);
+  });
+
+  it('a file that the server still has is only looked up', async () => {
+    await addSyncedPhoto();
+    server.account.createBackup()();
+
+    await device.sync();
+    await waitForVerification();
+
+    expect(
+      server.requests
+        .map(request => request.route)
+        .filter(route => route.includes('/media')),
+    ).toEqual(['POST /media', 'HEAD /media/key-1', 'HEAD /media/key-1']);
+  });
+});
