@@ -8,6 +8,7 @@ import {InstructionText} from './InstructionText';
 import {styles} from './styles';
 
 const MAX_WIDTH = 820;
+const SPACE_BEFORE_FINAL_DIRECTION = /\s+(?=\([^)]*\)$)/;
 
 /** A card with nothing for the child to look at. Its text is for the instructor. */
 export const InstructionFace = ({card, size, isResponseShown}) => {
@@ -19,14 +20,14 @@ export const InstructionFace = ({card, size, isResponseShown}) => {
   const instructionStyle = getFittedTextStyle(card.sdText, {
     width,
     height: size.height * 0.52,
-    maxFontSize: Math.min(52, width / 9),
+    maxFontSize: Math.min(44, width / 10),
   });
 
   return (
     <View style={[styles.instruction, {width}]}>
       {card.sdText !== '' && (
         <InstructionText
-          sdText={card.sdText}
+          sdText={card.sdText.replace(SPACE_BEFORE_FINAL_DIRECTION, '\n')}
           allowFontScaling={false}
           color={card.textColor}
           style={[styles.centered, instructionStyle]}

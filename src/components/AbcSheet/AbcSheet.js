@@ -1,10 +1,10 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useState} from 'react';
-import {useController, useForm} from 'react-hook-form';
+import {useForm} from 'react-hook-form';
 import {View} from 'react-native';
 
 import {Button} from '~/common/Button/Button';
-import {ChipGroup} from '~/common/Chip/ChipGroup';
+import {ChipField} from '~/common/Field/ChipField';
 import {BottomSheet} from '~/common/Overlay/BottomSheet';
 import {DiscardDialog} from '~/common/Overlay/DiscardDialog';
 import {Text} from '~/common/Text/Text';
@@ -30,21 +30,6 @@ const INTENSITY_OPTIONS = [1, 2, 3].map(level => ({
     name: t(`teaching.intensities.${level}`),
   }),
 }));
-
-const IntensityField = ({control}) => {
-  const {field} = useController({control, name: 'intensity'});
-  return (
-    <View style={styles.field}>
-      <Text variant="strong">{t('abc.intensity')}</Text>
-      <ChipGroup
-        label={t('abc.intensity')}
-        options={INTENSITY_OPTIONS}
-        value={field.value}
-        onChange={field.onChange}
-      />
-    </View>
-  );
-};
 
 /**
  * Records a behavior, or with `initialValues` corrects one. `onSave(values)` resolves to {isSuccess}, and success
@@ -103,7 +88,15 @@ export const AbcSheet = ({
         <QuickFillField key={list} control={control} list={list} />
       ))}
       <View style={styles.measures}>
-        <IntensityField control={control} />
+        <View style={styles.field}>
+          <Text variant="strong">{t('abc.intensity')}</Text>
+          <ChipField
+            control={control}
+            name="intensity"
+            label={t('abc.intensity')}
+            options={INTENSITY_OPTIONS}
+          />
+        </View>
         <DurationField control={control} timer={timer} />
       </View>
       {isDiscarding && (

@@ -19,7 +19,6 @@ const StopChip = ({timer}) => {
     <Chip
       icon={Timer}
       label={t('abc.runningTimer', {time})}
-      aria-label={t('abc.stopTimer')}
       style={styles.timer}
       onPress={timer.stop}
     />

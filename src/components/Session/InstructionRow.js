@@ -67,7 +67,11 @@ export const InstructionRow = ({turn, isDisabled, onSkip, children}) => {
 
   return (
     <View style={styles.instructionRow}>
-      {isTablet && <MessageCircle size={20} color={colors.textSecondary} />}
+      {isTablet && (
+        <View>
+          <MessageCircle size={20} color={colors.textSecondary} />
+        </View>
+      )}
       <View style={isTablet ? styles.shrinkable : styles.flexible}>
         <Instruction turn={turn} />
         {isAnswerShown ? (
@@ -89,7 +93,7 @@ export const InstructionRow = ({turn, isDisabled, onSkip, children}) => {
         />
       )}
       {isTablet && <View style={styles.spacer} />}
-      {children}
+      {children && <View>{children}</View>}
       <Touchable
         aria-label={t('session.skip')}
         disabled={isDisabled}

@@ -100,7 +100,10 @@ export const RunningSession = ({records, skips}) => {
       <SessionFrame
         leading={
           <>
-            <EndButton onPress={confirmEnd} />
+            <EndButton
+              isComplete={turn?.progress.isComplete}
+              onPress={confirmEnd}
+            />
             <SessionStatus
               session={session}
               trialCount={trials.length}

@@ -1,3 +1,4 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Pause from 'lucide-react-native/icons/pause';
 import Square from 'lucide-react-native/icons/square';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -10,14 +11,18 @@ import {t} from '~/localization';
 
 import {styles} from './styles';
 
-export const EndButton = ({onPress}) => {
+/** Turns green once `isComplete`, since a banner can cover the progress line. */
+export const EndButton = ({isComplete, onPress}) => {
   const {isTablet} = useLayout();
   return (
     <Button
-      icon={Square}
+      icon={isComplete ? CircleCheck : Square}
       label={t(isTablet ? 'session.end' : 'session.endShort')}
       aria-label={t('session.end')}
-      style={!isTablet && styles.compactButton}
+      style={[
+        !isTablet && styles.compactButton,
+        isComplete && styles.completeEndButton,
+      ]}
       onPress={onPress}
     />
   );

@@ -45,5 +45,10 @@ export const controlStyles = StyleSheet.create({
     lineHeight: 28,
   },
   chips: {flexDirection: 'row', flexWrap: 'wrap'},
-  reinforcerChip: {minHeight: 56, minWidth: 104, borderRadius: radii.tile},
+  reinforcerChip: {
+    flexGrow: 1,
+    minHeight: 56,
+    minWidth: 140,
+    borderRadius: radii.tile,
+  },
 });

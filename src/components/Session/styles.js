@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
 
-import {colors, fonts, radii, sizes, spacing} from '~/theme';
+import {colors, fonts, radii, sizes, spacing, tones} from '~/theme';
 
 const row = {flexDirection: 'row', alignItems: 'center'};
 
@@ -22,13 +22,17 @@ export const styles = StyleSheet.create({
   },
   body: {flex: 1, columnGap: spacing.md},
   controls: {gap: spacing.sm},
-  sideControls: {width: '44%', maxWidth: 360},
+  sideControls: {width: '46%', maxWidth: 360},
   sideProgress: {flex: 1, alignItems: 'center', justifyContent: 'center'},
   topBar: {...row, gap: spacing.sm},
   topBarGroup: {...row, gap: spacing.sm},
   narrowGroup: {width: 216},
   trailingGroup: {justifyContent: 'flex-end'},
   compactButton: {paddingHorizontal: spacing.sm + 2, gap: spacing.xs},
+  completeEndButton: {
+    borderColor: tones.green.fill,
+    backgroundColor: tones.green.tint,
+  },
   squareButton: {height: sizes.control},
   undoButton: {minWidth: 140},
   compactUndoButton: {minWidth: 64},

@@ -2,6 +2,7 @@ import {useMemo} from 'react';
 import {useSelector} from 'react-redux';
 
 import {useChild} from '~/hooks/useChild';
+import {useProgram} from '~/hooks/useProgram';
 import {
   getTrialProgress,
   getTurnView,
@@ -9,7 +10,6 @@ import {
   indexSessionCards,
 } from '~/services/sessionView';
 import {getStimulusImageKeys} from '~/services/stimulus';
-import {selectProgram} from '~/store/records/recordsSelectors';
 import {getLastPromptsKey} from '~/store/session/sessionKeys';
 import {selectValue} from '~/store/values/valuesSlice';
 
@@ -19,7 +19,7 @@ import {selectValue} from '~/store/values/valuesSlice';
  */
 export const useTurn = ({session, trials}, skips) => {
   const child = useChild();
-  const program = useSelector(state => selectProgram(state, child.id));
+  const program = useProgram();
   const earlierPrompts = useSelector(state =>
     selectValue(state, getLastPromptsKey(child.id)),
   );

@@ -1,7 +1,6 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Flag from 'lucide-react-native/icons/flag';
 import {useState} from 'react';
-import {useSelector} from 'react-redux';
 
 import {Button} from '~/common/Button/Button';
 import {IconButton} from '~/common/Button/IconButton';
@@ -12,9 +11,9 @@ import {ChildTabScreen} from '~/components/ChildHome/ChildTabScreen';
 import {useChild} from '~/hooks/useChild';
 import {useCommand} from '~/hooks/useCommand';
 import {useLayout} from '~/hooks/useLayout';
+import {useProgram} from '~/hooks/useProgram';
 import {t} from '~/localization';
 import {TABS} from '~/navigation/routes';
-import {selectProgram} from '~/store/records/recordsSelectors';
 import {recordAbcEvent} from '~/store/session/sessionActions';
 import {showToast} from '~/utils/toast';
 
@@ -47,7 +46,7 @@ const Actions = ({onOpenGuide, onRecordBehavior}) => {
 /** The Session tab. Its param `sessionType` is teaching, baseline or maintenance. */
 export const SessionSetup = ({navigation, route}) => {
   const child = useChild();
-  const program = useSelector(state => selectProgram(state, child.id));
+  const program = useProgram();
   const [runRecordBehavior] = useCommand(recordAbcEvent);
   const [overlay, setOverlay] = useState(null);
   const closeOverlay = () => setOverlay(null);

@@ -19,26 +19,21 @@ const SESSION_TYPES = ['teaching', 'baseline', 'maintenance'];
 
 const TypePicker = ({sessionType, dueCount, onChange}) => {
   const child = useChild();
-  const {gutter} = useLayout();
   const options = SESSION_TYPES.map(type => ({
     value: type,
     label:
       type === 'maintenance' && dueCount > 0
         ? t('sessionSetup.maintenanceDue', {count: dueCount})
-        : t(`teaching.sessionTypes.${type}`),
+        : t(`sessionSetup.types.${type}`),
   }));
   return (
     <View style={styles.field}>
-      <View style={{marginHorizontal: -gutter}}>
-        <ChipGroup
-          isScrollable
-          inset={gutter}
-          label={t('sessionSetup.type')}
-          options={options}
-          value={sessionType}
-          onChange={onChange}
-        />
-      </View>
+      <ChipGroup
+        label={t('sessionSetup.type')}
+        options={options}
+        value={sessionType}
+        onChange={onChange}
+      />
       <Text variant="caption">
         {t(`sessionSetup.typeHints.${sessionType}`, {name: child.firstName})}
       </Text>

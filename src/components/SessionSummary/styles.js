@@ -24,7 +24,9 @@ export const styles = StyleSheet.create({
   promotions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   promotion: {
     ...row,
-    maxWidth: 280,
+    flexGrow: 1,
+    flexBasis: 200,
+    maxWidth: 340,
     padding: spacing.sm,
     paddingRight: spacing.lg,
     gap: spacing.md,

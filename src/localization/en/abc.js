@@ -11,6 +11,5 @@ export const abc = {
   intensityOption: '{{level}} {{name}}',
   duration: 'Duration in seconds (optional)',
   startTimer: 'Start timer',
-  stopTimer: 'Stop timer',
   runningTimer: '{{time}} · Stop',
 };

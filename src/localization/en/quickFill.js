@@ -30,22 +30,19 @@ export const quickFill = {
       askedToWork: 'Asked to work',
       toyPutAway: 'Toy put away',
       waiting: 'Waiting',
-      toldNo: 'Told “no”',
-      transition: 'Change of activity',
+      transition: 'Transition',
     },
     behavior: {
       crying: 'Crying',
       throwing: 'Throwing',
       leavingSeat: 'Leaving seat',
       hitting: 'Hitting',
-      screaming: 'Screaming',
     },
     consequence: {
       shortBreak: 'Short break',
       redirected: 'Redirected',
       comforted: 'Comforted',
       helped: 'Given help',
-      waited: 'Waited calmly',
     },
     reinforcer: {
       praise: 'Praise',

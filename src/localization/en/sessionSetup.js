@@ -1,5 +1,10 @@
 export const sessionSetup = {
   type: 'Session type',
+  types: {
+    teaching: 'Teaching',
+    baseline: 'Baseline',
+    maintenance: 'Maintenance',
+  },
   typeHints: {
     teaching: 'Teach with help and rewards. The results count toward mastery.',
     baseline:
@@ -7,7 +12,7 @@ export const sessionSetup = {
     maintenance:
       'Check that mastered cards are still known, 1, 2, 4 and 8 weeks later.',
   },
-  maintenanceDue: 'Maintenance check · {{count}} due',
+  maintenanceDue: 'Maintenance · {{count}} due',
   selectedCount: '{{selectedCount}} of {{cards}}',
   selectAll: 'Select all',
   selectAllLabel: 'Select all: {{name}}',
