@@ -148,11 +148,11 @@ test('deleting the account erases both devices', async ({
     .getByRole('textbox', {name: 'Type DELETE to confirm'})
     .fill('delete');
   await getButton(page, 'Delete everything').click();
-  await expect(page.getByText('Your account was deleted.')).toBeVisible();
+  await expect(getButton(page, 'Send code')).toBeVisible();
 
   await secondDevice.reload();
   for (const device of [page, secondDevice]) {
-    await expect(getButton(device, 'Send code')).toBeVisible();
+    await expect(device.getByText('Your account was deleted')).toBeVisible();
     expect(await readStoredKeys(device, 'record/')).toEqual([]);
   }
 });

@@ -11,7 +11,6 @@ import {useCommand} from '~/hooks/useCommand';
 import {t} from '~/localization';
 import {deleteAccount} from '~/store/auth/authSlice';
 import {tones} from '~/theme';
-import {showToast} from '~/utils/toast';
 
 const word = t('settings.deleteWord');
 
@@ -34,13 +33,9 @@ export const DeleteAccountDialog = ({email, onClose}) => {
     defaultValues: {confirmation: ''},
   });
 
-  const confirmDeletion = async () => {
+  const confirmDeletion = () => {
     setHasFailed(false);
-    const {isSuccess} = await runDeletion();
-    if (isSuccess) {
-      onClose();
-      showToast(t('settings.deleted'));
-    }
+    return runDeletion();
   };
 
   return (

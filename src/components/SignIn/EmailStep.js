@@ -1,6 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import {useForm} from 'react-hook-form';
+import {useSelector} from 'react-redux';
 import {z} from 'zod';
 
 import {Button} from '~/common/Button/Button';
@@ -9,7 +10,10 @@ import {TextField} from '~/common/Field/TextField';
 import {Notice} from '~/common/Notice/Notice';
 import {useCommand} from '~/hooks/useCommand';
 import {t} from '~/localization';
-import {requestSignInCode} from '~/store/auth/authSlice';
+import {
+  requestSignInCode,
+  selectWasAccountDeleted,
+} from '~/store/auth/authSlice';
 import {tones} from '~/theme';
 
 import {StepHeader} from './StepHeader';
@@ -20,6 +24,7 @@ const resolver = zodResolver(
 );
 
 export const EmailStep = ({initialEmail, hasExpired, onCodeSent}) => {
+  const wasAccountDeleted = useSelector(selectWasAccountDeleted);
   const form = useForm({resolver, defaultValues: {email: initialEmail}});
   const {isOffline, handleFailure} = useSignInFailure(form, 'email');
   const [sendCode, isSending] = useCommand(requestSignInCode, handleFailure);
@@ -44,6 +49,14 @@ export const EmailStep = ({initialEmail, hasExpired, onCodeSent}) => {
           tone={tones.blue}
           title={t('signIn.expiredTitle')}
           message={t('signIn.expiredMessage')}
+        />
+      )}
+      {wasAccountDeleted && (
+        <Notice
+          icon={ShieldCheck}
+          tone={tones.blue}
+          title={t('signIn.deletedTitle')}
+          message={t('signIn.deletedMessage')}
         />
       )}
       <TextField

@@ -23,5 +23,4 @@ export const settings = {
   deleteConfirm: 'Delete everything',
   deleteFailed:
     'We couldn’t confirm the deletion. Check your connection and try again.',
-  deleted: 'Your account was deleted.',
 };

@@ -24,6 +24,8 @@ export const signIn = {
     'You need the internet to sign in. After that, Cardlark works offline.',
   expiredTitle: 'Please sign in again',
   expiredMessage: 'Everything you recorded is safe on this device.',
+  deletedTitle: 'Your account was deleted',
+  deletedMessage: 'Its records and pictures were erased from this device.',
   invalidEmail: 'Enter an email address, like you@example.com.',
   invalidCode: 'Enter the 6 digits from the email.',
   errors: {

@@ -88,7 +88,10 @@ function* waitForTokenRejection() {
   while (yield select(selectIsSignOutDeferred)) {
     yield take(signOutDeferralEnded.type);
   }
-  return payload?.isAccountDeleted ? 'deleted' : 'expired';
+  if (payload?.isAccountDeleted) {
+    yield put(accountDeleted());
+  }
+  return true;
 }
 
 function* handleAccountDeletion() {
@@ -121,14 +124,17 @@ function* runAccount(accountSaga, credentials, deviceId) {
 
   try {
     yield put(accountOpened({account, deviceId}));
-    const {rejectionReason, deletion} = yield race({
-      rejectionReason: call(waitForTokenRejection),
+    const {isTokenRejected, deletion} = yield race({
+      isTokenRejected: call(waitForTokenRejection),
       deletion: take(accountDeleted.type),
       deletionCommand: call(handleAccountDeletion),
       signOut: take(signOutRequested.type),
       account: call(accountSaga),
     });
-    return deletion ? 'deleted' : (rejectionReason ?? 'signed_out');
+    if (deletion) {
+      return 'deleted';
+    }
+    return isTokenRejected ? 'expired' : 'signed_out';
   } finally {
     controller.abort();
     yield call([database, 'close']);
@@ -145,15 +151,10 @@ export function* authSaga(accountSaga) {
   let credentials = JSON.parse(
     yield call(retryStartupStep, platform.keychain.readSecret),
   );
-  let expiredEmail = null;
   while (true) {
+    let closeReason = null;
     if (credentials) {
-      const closeReason = yield call(
-        runAccount,
-        accountSaga,
-        credentials,
-        deviceId,
-      );
+      closeReason = yield call(runAccount, accountSaga, credentials, deviceId);
       const {token, account} = credentials;
       if (closeReason === 'deleted') {
         // The token outlives a kill here, so the next launch learns of the deletion again.
@@ -161,10 +162,15 @@ export function* authSaga(accountSaga) {
       } else if (closeReason === 'signed_out') {
         yield fork(revokeToken, token);
       }
-      expiredEmail = closeReason === 'expired' ? account.email : null;
       yield call(retryStartupStep, platform.keychain.clearSecret);
     }
-    yield put(accountClosed({expiredEmail}));
+    yield put(
+      accountClosed({
+        expiredEmail:
+          closeReason === 'expired' ? credentials.account.email : null,
+        wasAccountDeleted: closeReason === 'deleted',
+      }),
+    );
     credentials = (yield take(credentialsStored.type)).payload;
   }
 }

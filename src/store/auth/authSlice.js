@@ -17,7 +17,6 @@ export const credentialsStored = createAction('auth/credentialsStored');
 /** Payload: {isAccountDeleted}. */
 export const tokenRejected = createAction('auth/tokenRejected');
 
-export const accountDeleted = createAction('auth/accountDeleted');
 export const signOutRequested = createAction('auth/signOutRequested');
 export const startupRetried = createAction('auth/startupRetried');
 
@@ -36,6 +35,7 @@ export const authSlice = createSlice({
     deviceId: null,
     /** The address whose token the server rejected, for the Sign in screen. */
     expiredEmail: null,
+    wasAccountDeleted: false,
     /** The number of screens that a rejected token must not interrupt. */
     signOutDeferralCount: 0,
   },
@@ -50,10 +50,15 @@ export const authSlice = createSlice({
       state.account = payload.account;
       state.deviceId = payload.deviceId;
     },
+    /** Takes the account's screens away while its data is erased. */
+    accountDeleted: state => {
+      state.status = 'starting';
+    },
     /** Also resets every other slice. */
     accountClosed: (state, {payload}) => {
       state.status = 'signed_out';
       state.expiredEmail = payload.expiredEmail;
+      state.wasAccountDeleted = payload.wasAccountDeleted;
     },
     signOutDeferred: state => {
       state.signOutDeferralCount += 1;
@@ -71,6 +76,7 @@ export const authSlice = createSlice({
     selectAccount: state => state.account,
     selectDeviceId: state => state.deviceId,
     selectExpiredEmail: state => state.expiredEmail,
+    selectWasAccountDeleted: state => state.wasAccountDeleted,
     selectIsSignOutDeferred: state => state.signOutDeferralCount > 0,
   },
 });
@@ -78,6 +84,7 @@ export const authSlice = createSlice({
 export const {
   startupFailed,
   accountOpened,
+  accountDeleted,
   accountClosed,
   signOutDeferred,
   signOutDeferralEnded,
@@ -88,5 +95,6 @@ export const {
   selectAccount,
   selectDeviceId,
   selectExpiredEmail,
+  selectWasAccountDeleted,
   selectIsSignOutDeferred,
 } = authSlice.selectors;

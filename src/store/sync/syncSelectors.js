@@ -1,6 +1,8 @@
 import {createSelector} from '@reduxjs/toolkit';
 
+import {selectPendingUploads} from '~/store/media/mediaSelectors';
 import {filterValuesByPrefix} from '~/store/persistence/keys';
+import {selectQueuedRequests} from '~/store/reports/reportsSelectors';
 import {selectValue} from '~/store/values/valuesSlice';
 
 import {HAS_PULLED_KEY, SYNC_ERROR_PREFIX} from './syncKeys';
@@ -31,11 +33,12 @@ export const selectSyncErrors = createSelector(
     ),
 );
 
-/** Selects the number of user actions, refused changes and pictures that only this device holds. */
+/** Selects the number of user actions, refused changes, pictures and reports that only this device holds. */
 export const selectUnsentCount = state =>
   selectOutboxEntryCount(state) +
   selectSyncErrors(state).length +
-  Object.values(state.records.image).filter(image => !image.storageKey).length;
+  selectPendingUploads(state).length +
+  selectQueuedRequests(state).length;
 
 /** Selects `problems`, `offline`, `syncing` or `synced`. */
 export const selectSyncStatus = state => {
