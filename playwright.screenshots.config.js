@@ -13,7 +13,6 @@ module.exports = defineConfig({
   ...baseConfig,
   testMatch: '*.screenshots.js',
   timeout: 300000,
-  use: {...baseConfig.use, contextOptions: {reducedMotion: 'reduce'}},
   projects: Object.entries(VIEWPORTS).map(([name, viewport]) => ({
     name,
     use: {viewport},

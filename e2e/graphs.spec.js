@@ -1,5 +1,10 @@
 const {openChild} = require('./steps/children');
-const {chooseOption, openGraphs, readSharedFile} = require('./steps/graphs');
+const {
+  chooseOption,
+  getSavedGraphs,
+  openGraphs,
+  readSharedFile,
+} = require('./steps/graphs');
 const {
   addSessionRecords,
   createProgramRecords,
@@ -7,8 +12,6 @@ const {
   seedRecords,
 } = require('./steps/seed');
 const {expect, goOffline, signIn, test} = require('./support');
-
-const getSavedGraphs = page => page.getByRole('button', {name: 'Open graph: '});
 
 test.beforeEach(async ({page, email}) => {
   const records = createProgramRecords();

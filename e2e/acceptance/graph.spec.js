@@ -1,5 +1,5 @@
 const {openChild} = require('../steps/children');
-const {getTableValues, openGraphs} = require('../steps/graphs');
+const {getSavedGraphs, getTableValues, openGraphs} = require('../steps/graphs');
 const {
   addSessionRecords,
   createProgramRecords,
@@ -33,11 +33,9 @@ test('acceptance check 11: graph', async ({page, email}) => {
   await expect(
     page.getByRole('img', {name: 'Percent correct: 3 points'}),
   ).toBeVisible();
-  await expect(
-    page.getByRole('button', {
-      name: 'Open graph: All skills, Percent correct · 7 days',
-    }),
-  ).toBeVisible();
+  await expect(getSavedGraphs(page)).toHaveAccessibleName(
+    'All skills Percent correct · 7 days',
+  );
   await page.getByRole('radio', {name: 'Table'}).click();
   await expect(getTableValues(page)).toHaveText([
     '100% · 3 of 3',

@@ -33,6 +33,7 @@ const listViolations = async page => {
 const captureScreen = async (page, name) => {
   await waitForAssets(page);
   await page.screenshot({
+    animations: 'disabled',
     path: path.join(OUTPUT_DIRECTORY, test.info().project.name, `${name}.png`),
   });
   expect

@@ -2,6 +2,7 @@ const {addChild, openChild} = require('../steps/children');
 const {
   chooseCustomStart,
   chooseOption,
+  getSavedGraphs,
   openGraphs,
 } = require('../steps/graphs');
 const {
@@ -11,11 +12,13 @@ const {
   seedHistory,
   seedRecords,
 } = require('../steps/seed');
+const {waitUntilSynced} = require('../steps/sync');
 const {expect, signIn, test} = require('../support');
 const {captureScreen} = require('./capture');
 
 const openSeededGraphs = async (page, email) => {
   await signIn(page, email);
+  await waitUntilSynced(page);
   await openChild(page, 'Maya');
   await openGraphs(page);
 };
@@ -45,7 +48,7 @@ test('Graphs with one point and with none', async ({page, email}) => {
 test('Graphs with six weeks', async ({page, email}) => {
   await seedHistory(email);
   await openSeededGraphs(page, email);
-  await page.getByRole('button', {name: 'Open graph: '}).first().click();
+  await getSavedGraphs(page).first().click();
   await page.getByRole('img', {name: 'Percent independent'}).click();
   await captureScreen(page, 'graphs');
 
@@ -75,9 +78,7 @@ test('Graphs with three years', async ({page, email}) => {
   });
   await openSeededGraphs(page, email);
   await page.getByRole('radio', {name: '90 days'}).click();
-  await expect(page.getByRole('img', {name: '90 points'})).toBeVisible({
-    timeout: 120000,
-  });
+  await expect(page.getByRole('img', {name: '90 points'})).toBeVisible();
   await captureScreen(page, 'graphs-90-points');
   await chooseCustomStart(page, getPastDate(1094));
   await expect(page.getByRole('img', {name: '1095 points'})).toBeVisible();

@@ -1,7 +1,11 @@
+const escapeRegExp = require('lodash/escapeRegExp');
+
 const {expect} = require('../support');
 
 const getChildTile = (page, name) =>
-  page.getByRole('button', {name: `Open ${name}`, exact: true});
+  page.getByRole('button', {
+    name: new RegExp(`^${escapeRegExp(name)} (No|\\d+ active) skill`),
+  });
 
 /** Starts and ends on Children. `fillFields()` can complete more of the form. */
 const addChild = async (page, name, fillFields) => {

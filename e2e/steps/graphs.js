@@ -20,6 +20,12 @@ const chooseCustomStart = async (page, localDate) => {
   await page.getByRole('button', {name: 'Done'}).click();
 };
 
+const getSavedGraphs = page =>
+  page
+    .getByRole('group', {name: 'Saved graphs'})
+    .getByRole('button')
+    .filter({hasText: '·'});
+
 /** Returns the value cells of the Table view, newest first. */
 const getTableValues = page =>
   page.getByRole('table').locator('[role=cell]:last-child');
@@ -34,6 +40,7 @@ const readSharedFile = async (page, buttonName) => {
 module.exports = {
   chooseCustomStart,
   chooseOption,
+  getSavedGraphs,
   getTableValues,
   openGraphs,
   readSharedFile,

@@ -41,7 +41,7 @@ export const formatPointValue = ({values, total}, metric) => {
     }))
       .filter(({count}) => count > 0)
       .map(level => t('graphs.promptCount', level))
-      .join(' · ');
+      .join('\n');
   }
   const [{count}] = values;
   return total

@@ -5,9 +5,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import Users from 'lucide-react-native/icons/users';
 import {View} from 'react-native';
 
-import {Avatar} from '~/common/Avatar/Avatar';
 import {Text} from '~/common/Text/Text';
-import {Touchable} from '~/common/Touchable/Touchable';
 import {SyncIndicator} from '~/components/SyncStatus/SyncIndicator';
 import {useChild} from '~/hooks/useChild';
 import {useLayout} from '~/hooks/useLayout';
@@ -15,6 +13,7 @@ import {t} from '~/localization';
 import {ROUTES, TABS} from '~/navigation/routes';
 import {colors, spacing} from '~/theme';
 
+import {ChildAvatarButton} from './ChildAvatarButton';
 import {NavigationItem} from './NavigationItem';
 import {styles} from './styles';
 
@@ -64,17 +63,12 @@ const Rail = ({state, navigation, insets}) => {
           paddingBottom: insets.bottom + spacing.lg,
         },
       ]}>
-      <Touchable
-        aria-label={t('children.edit', {name: child.firstName})}
-        style={styles.railChild}
-        onPress={() =>
-          navigation.navigate(ROUTES.childForm, {childId: child.id})
-        }>
-        <Avatar child={child} size={52} />
+      <View style={styles.railChild}>
+        <ChildAvatarButton size={52} />
         <Text variant="small" color={colors.textInverse} numberOfLines={1}>
           {child.firstName}
         </Text>
-      </Touchable>
+      </View>
       <Tabs
         state={state}
         navigation={navigation}

@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import {View} from 'react-native';
 
-import {Avatar} from '~/common/Avatar/Avatar';
 import {IconButton} from '~/common/Button/IconButton';
 import {ScreenHeader} from '~/common/Screen/ScreenHeader';
 import {TabScreen} from '~/common/Screen/TabScreen';
@@ -14,6 +13,7 @@ import {useTodayTrialCount} from '~/hooks/useTodayTrialCount';
 import {t} from '~/localization';
 import {ROUTES} from '~/navigation/routes';
 
+import {ChildAvatarButton} from './ChildAvatarButton';
 import {styles} from './styles';
 
 const PhoneHeader = ({child, subtitle, actions}) => {
@@ -28,7 +28,7 @@ const PhoneHeader = ({child, subtitle, actions}) => {
             navigation.navigate(ROUTES.children, undefined, {pop: true})
           }
         />
-        <Avatar child={child} size={44} />
+        <ChildAvatarButton size={44} />
         <View style={styles.phoneTitles}>
           <Heading numberOfLines={1}>{child.firstName}</Heading>
           <Text variant="caption">{subtitle}</Text>

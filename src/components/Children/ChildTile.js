@@ -48,10 +48,7 @@ export const ChildTile = ({child, onOpen, onEdit}) => {
 
   return (
     <View style={styles.tileFrame}>
-      <Touchable
-        aria-label={t('children.open', {name: child.firstName})}
-        style={[tileStyle, styles.tile]}
-        onPress={onOpen}>
+      <Touchable style={[tileStyle, styles.tile]} onPress={onOpen}>
         <Avatar child={child} size={isTablet ? 84 : 56} />
         <View>
           <Text variant="subtitle" numberOfLines={2}>

@@ -8,7 +8,8 @@ import {t} from '~/localization';
 
 import {styles} from './styles';
 
-const PAGE_ROW_COUNT = 31;
+const INITIAL_ROW_COUNT = 7;
+const PAGE_ROW_COUNT = 30;
 
 const Row = ({cells, cellRole = 'cell', variant = 'body'}) => (
   <View role="row" style={styles.tableRow}>
@@ -22,7 +23,7 @@ const Row = ({cells, cellRole = 'cell', variant = 'body'}) => (
 
 /** The points of `graph`, newest first. */
 export const GraphTable = ({graph: {points, metric}}) => {
-  const [rowCount, setRowCount] = useState(PAGE_ROW_COUNT);
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const metricName = t(`graphs.metrics.${metric}`);
   return (
     <>

@@ -28,7 +28,6 @@ export const SavedGraphTile = ({config, source, isSelected, onOpen}) => {
   return (
     <View style={styles.savedFrame}>
       <Touchable
-        aria-label={t('graphs.open', names)}
         style={[tileStyle, styles.savedTile, isSelected && styles.selectedTile]}
         onPress={onOpen}>
         <View>

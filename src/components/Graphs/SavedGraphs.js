@@ -20,7 +20,10 @@ export const SavedGraphs = ({configs, source, selectedId, onOpen}) => {
       {configs.length === 0 && (
         <Text variant="caption">{t('graphs.savedGraphsEmpty')}</Text>
       )}
-      <View style={styles.savedGrid}>
+      <View
+        role="group"
+        aria-label={t('graphs.savedGraphs')}
+        style={styles.savedGrid}>
         {configs.map(config => (
           <View
             key={config.id}

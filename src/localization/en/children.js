@@ -5,7 +5,6 @@ export const children = {
   emptyTitle: 'Add your first child.',
   emptyMessage:
     'Each child gets their own cards, sessions and progress. A first name is all you need.',
-  open: 'Open {{name}}',
   edit: 'Edit {{name}}',
   skillCount_zero: 'No skills yet',
   skillCount_one: '1 active skill',

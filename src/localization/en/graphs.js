@@ -6,7 +6,6 @@ export const graphs = {
   saveChanges: 'Save changes',
   savedGraphs: 'Saved graphs',
   savedGraphsEmpty: 'Save a graph and it appears here, always up to date.',
-  open: 'Open graph: {{title}}, {{subtitle}}',
   delete: 'Delete graph: {{title}}, {{subtitle}}',
   deleteTitle: 'Delete this graph?',
   deleteMessage: 'Only the saved graph is removed. The trials behind it stay.',
