@@ -54,6 +54,7 @@ test('a month has the same numbers everywhere', async ({page, email}) => {
   await test.step('graph', async () => {
     await openGraphs(page);
     await page.getByRole('radio', {name: 'Table'}).click();
+    await page.getByRole('button', {name: 'earlier days'}).click();
     await expect(getTableValues(page)).toHaveText(
       days.map(
         day => `${day.correctPercent}% · ${day.correct} of ${day.scored}`,
