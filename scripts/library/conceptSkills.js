@@ -13,7 +13,14 @@ const {
  * by spaces, and `note` follows the teaching `method` in the description.
  */
 const createSkillFactory =
-  ({domain, presentation, method, getSdText, getImageRefs = getPictureNames}) =>
+  ({
+    domain,
+    presentation,
+    method,
+    getSdText,
+    getTargetResponse = getLabel,
+    getImageRefs = getPictureNames,
+  }) =>
   ({id, name, level, note, conceptIds}) =>
     addParenthesesNote({
       id,
@@ -25,7 +32,7 @@ const createSkillFactory =
       cards: splitWords(conceptIds).map(conceptId => ({
         key: conceptId,
         sdText: getSdText(getWord(conceptId), conceptId),
-        targetResponse: getLabel(conceptId),
+        targetResponse: getTargetResponse(conceptId),
         imageRefs: getImageRefs(conceptId),
       })),
     });

@@ -60,6 +60,13 @@ const drawCouch = ({main, dark, light}) => [
   ]),
 ];
 
+const drawCup = ({main, dark, light}) => [
+  drawLine('M90 46c32-6 30 42-4 40', dark, 9),
+  drawPath('M20 32l6 66c2 16 58 16 60 0l6-66Z', main),
+  drawEllipse(56, 32, 36, 11, light),
+  drawEllipse(56, 32.5, 31, 8, dark),
+];
+
 const drawDoll = ({dress, skin, hair}) => [
   addMirrorImage([
     drawLine('M57 94l-5 20', skin, 9),
@@ -147,6 +154,19 @@ const drawRainbow = bandWidth =>
     );
   });
 
+const drawSittingPerson = ({shirt, skin, hair}) => [
+  drawLine('M34 46v74M34 88h42v32', oak.dark, 6),
+  drawLine('M50 77h34v33', blue.dark, 14),
+  drawRect(76, 113, 24, 10, 5, INK),
+  drawRect(38, 40, 26, 40, 11, shirt.main),
+  drawLine('M53 60l6 7h17', skin, 7),
+  drawLine('M50 49l3 11', shirt.dark, 10),
+  drawCircle(53, 24, 18, skin),
+  drawPath('M36 32C26-2 74-4 71 18Q56 18 49 14q0 14-13 18Z', hair),
+  [55, 65].map(x => drawCircle(x, 25, 2, INK)),
+  drawLine('M55 32q5 4 10 0', INK, 1.6),
+];
+
 const drawTv = ({light}) => [
   addMirrorImage(drawLine('M32 92l-7 12', INK, 4)),
   drawRect(4, 22, 120, 72, 4, INK),
@@ -168,6 +188,7 @@ const DRAWINGS = {
   chicken: {draw: drawChicken, variants: [oak, enamel]},
   comb: {draw: drawComb, variants: [black, sky]},
   couch: {draw: drawCouch, variants: [teal, coral]},
+  cup: {draw: drawCup, variants: [coral, teal]},
   doll: {
     draw: drawDoll,
     variants: [
@@ -192,6 +213,13 @@ const DRAWINGS = {
   piano: {draw: drawPiano, variants: [black, walnut]},
   plate: {draw: drawPlate, variants: [blue, coral]},
   rainbow: {draw: drawRainbow, variants: [6.5, 4.5]},
+  sitting: {
+    draw: drawSittingPerson,
+    variants: [
+      {shirt: coral, skin: '#AF7E57', hair: black.main},
+      {shirt: green, skin: '#F3CFA6', hair: walnut.dark},
+    ],
+  },
   tv: {draw: drawTv, variants: [sky]},
   wind: {draw: drawWind, variants: [sky, steel]},
 };

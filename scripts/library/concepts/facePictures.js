@@ -12,8 +12,6 @@ const EXPRESSIONS = {
   sad: ['solemn', 'solemn', 'solemn'],
   angry: ['veryAngry', 'veryAngry', 'veryAngry'],
   scared: ['hectic', 'hectic'],
-  surprised: ['explaining', 'explaining'],
-  worried: ['concerned', 'concerned'],
 };
 
 const drawFace = (expression, personIndex) =>

@@ -5,7 +5,6 @@ const IRREGULAR_WORDS = {
   earth: 'Earth',
   ferris_wheel: 'Ferris wheel',
   flip_flop: 'flip-flop',
-  pinata: 'piñata',
   santa: 'Santa',
   statue_of_liberty: 'Statue of Liberty',
   tv: 'TV',

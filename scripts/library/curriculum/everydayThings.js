@@ -83,7 +83,7 @@ const defineNamingSkill = skill =>
 const createGroupSkills = ({id, topic, level, thingIds}) => [
   defineListeningSkill({
     id: `listening-everyday-${id}`,
-    name: `Finds ${topic}`,
+    name: `Find ${topic}`,
     level,
     description:
       'Start with the things that your child uses most. Point to the right picture as a prompt, then wait longer before pointing. Afterward, go and find the real one together.',
@@ -93,7 +93,7 @@ const createGroupSkills = ({id, topic, level, thingIds}) => [
   }),
   defineNamingSkill({
     id: `naming-everyday-${id}`,
-    name: `Names ${topic}`,
+    name: capitalize(topic),
     level,
     description:
       'Teach a few at a time. Give the word right away at first, then only its first sound, then wait. The word that your family uses is correct too.',
@@ -112,7 +112,7 @@ module.exports = [
   ...THING_GROUPS.flatMap(createGroupSkills),
   defineListeningSkill({
     id: 'listening-everyday-rooms',
-    name: 'Finds rooms and everyday places',
+    name: 'Find rooms and everyday places',
     level: 2,
     description:
       'Point out one thing that gives the place away, such as the bed or the stove. Take the device to the real room and compare.',
@@ -122,7 +122,7 @@ module.exports = [
   }),
   defineNamingSkill({
     id: 'naming-everyday-rooms',
-    name: 'Names rooms and everyday places',
+    name: 'Rooms and everyday places',
     level: 2,
     description:
       'If your child names one object in the picture, agree and ask where you would find it. Name rooms as you walk into them during the day.',
@@ -132,7 +132,7 @@ module.exports = [
   }),
   defineListeningSkill({
     id: 'listening-everyday-uses',
-    name: 'Finds household things by what they do',
+    name: 'Find household things by what they do',
     level: 3,
     description:
       'Teach this once your child can find these things by name. Add the name as a prompt, then leave it out. Talk about what each one does as you use it.',
@@ -153,7 +153,7 @@ module.exports = [
   }),
   defineNamingSkill({
     id: 'naming-everyday-scenes',
-    name: 'Answers questions about a room',
+    name: 'Questions about a room',
     level: 3,
     description:
       'Look over the whole picture together first. As a prompt, circle the part that holds the answer with your finger.',

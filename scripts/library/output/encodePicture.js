@@ -1,5 +1,7 @@
 const sharp = require('sharp');
 
+const {outlinePaleImage} = require('./outline');
+
 const IMAGE_SIZE = 1024;
 const PADDING = 64;
 const CONTENT_SIZE = IMAGE_SIZE - 2 * PADDING;
@@ -29,7 +31,10 @@ const LAYOUTS = {
   viewBox: async svg =>
     (await loadSvg(svg)).resize(IMAGE_SIZE, IMAGE_SIZE, CONTAIN),
   trimmed: async svg =>
-    addPadding((await loadSvg(svg)).trim({background: TRANSPARENT})),
+    outlinePaleImage(
+      addPadding((await loadSvg(svg)).trim({background: TRANSPARENT})),
+      IMAGE_SIZE,
+    ),
   photo: async bytes => addPadding(sharp(bytes).ensureAlpha()),
 };
 

@@ -21,7 +21,7 @@ const createSuccessorCards = (unit, cycle) =>
 module.exports = [
   {
     id: 'concepts-weekdays',
-    name: 'Knows the order of the days',
+    name: 'Know the order of the days',
     level: 3,
     description:
       'Sing the days in order first, pointing along a calendar. As a prompt, say the two days that lead up to the answer.',
@@ -29,7 +29,7 @@ module.exports = [
   },
   {
     id: 'concepts-months',
-    name: 'Knows the order of the months',
+    name: 'Know the order of the months',
     level: 3,
     description:
       'Turn the pages of a calendar as you say the months, and link them to birthdays and holidays. Teach three or four in a row at a time.',
@@ -37,7 +37,7 @@ module.exports = [
   },
   {
     id: 'concepts-calendar',
-    name: 'Answers calendar questions',
+    name: 'Answer calendar questions',
     level: 3,
     description:
       'Look at a calendar together every morning. Checking it to find the answer is a useful skill, so it counts as correct.',

@@ -62,7 +62,7 @@ const getColoredShapeName = (color, shape) => `shape_${shape}_${color}`;
 const findingSkills = [
   {
     id: 'concepts-find-colors',
-    name: 'Finds first colors',
+    name: 'Find first colors',
     level: 1,
     description:
       'Start with two very different colors, such as red and blue. The objects change so that your child learns the color itself. If red and green stay hard, ask about a color vision check.',
@@ -70,7 +70,7 @@ const findingSkills = [
   },
   {
     id: 'concepts-find-more-colors',
-    name: 'Finds more colors',
+    name: 'Find more colors',
     level: 2,
     description:
       'Add these once the first colors are easy. Point to the right picture as a prompt, then wait longer before you point. Sorting laundry or toys by color is good practice.',
@@ -78,7 +78,7 @@ const findingSkills = [
   },
   {
     id: 'concepts-find-shapes',
-    name: 'Finds first shapes',
+    name: 'Find first shapes',
     level: 1,
     description:
       'Begin with the circle and one shape with corners. Tracing the edge with a finger helps your child notice the form. The colors change so that only the shape gives the answer.',
@@ -86,7 +86,7 @@ const findingSkills = [
   },
   {
     id: 'concepts-find-more-shapes',
-    name: 'Finds more shapes',
+    name: 'Find more shapes',
     level: 2,
     description:
       'Add one new shape at a time. Count the sides together for the last three: a pentagon has five, a hexagon six and an octagon eight.',
@@ -94,7 +94,7 @@ const findingSkills = [
   },
   {
     id: 'concepts-find-solids',
-    name: 'Finds solid shapes',
+    name: 'Find solid shapes',
     level: 3,
     description:
       'Handle real examples first, such as a ball, a block, a party hat and a can. See which ones roll and which ones stack, then find them in the pictures.',
@@ -102,7 +102,7 @@ const findingSkills = [
   },
   {
     id: 'concepts-find-color-and-object',
-    name: 'Finds by color and object',
+    name: 'Find by color and object',
     level: 2,
     description:
       'Your child has to listen to both words, because other pictures can share the color or the object. If they go by only one word, stress the other and repeat it.',
@@ -115,7 +115,7 @@ const findingSkills = [
   },
   {
     id: 'concepts-find-color-and-shape',
-    name: 'Finds by color and shape',
+    name: 'Find by color and shape',
     level: 3,
     description:
       'Teach this once colors and shapes are each easy alone. Having your child repeat or sign both words before touching helps them hold both in mind.',
@@ -131,7 +131,7 @@ const findingSkills = [
 const namingSkills = [
   {
     id: 'concepts-name-colors',
-    name: 'Names first colors',
+    name: 'Name first colors',
     level: 1,
     description:
       'Teach two or three colors at a time. If your child names the object instead, ask again and give the color right away, then fade your help.',
@@ -139,7 +139,7 @@ const namingSkills = [
   },
   {
     id: 'concepts-name-more-colors',
-    name: 'Names more colors',
+    name: 'Name more colors',
     level: 2,
     description:
       'Mix each new color with ones that your child already names. Prompt with the first sound of the word, and ask about real things during the day.',
@@ -147,7 +147,7 @@ const namingSkills = [
   },
   {
     id: 'concepts-name-shapes',
-    name: 'Names first shapes',
+    name: 'Name first shapes',
     level: 1,
     description:
       'Start with shapes that your child can already find. If they name the color instead, trace the outline, ask again and give the answer right away.',
@@ -155,7 +155,7 @@ const namingSkills = [
   },
   {
     id: 'concepts-name-more-shapes',
-    name: 'Names more shapes',
+    name: 'Name more shapes',
     level: 2,
     description:
       'Link each shape to something familiar: a door, an egg, a kite, a stop sign. “Rhombus” is also correct for the diamond.',
@@ -163,7 +163,7 @@ const namingSkills = [
   },
   {
     id: 'concepts-name-solids',
-    name: 'Names solid shapes',
+    name: 'Name solid shapes',
     level: 3,
     description:
       'Hold a real example beside the picture. If your child says “circle” or “square,” show that this shape is not flat and give its name.',
@@ -171,7 +171,7 @@ const namingSkills = [
   },
   {
     id: 'concepts-name-color-and-object',
-    name: 'Describes with a color and a name',
+    name: 'Describe with a color and a name',
     level: 3,
     description:
       'Look for both words together, as in “pink shirt.” Hold up two fingers and touch one for each word as a prompt.',
@@ -184,7 +184,7 @@ const namingSkills = [
   },
   {
     id: 'concepts-color-or-shape',
-    name: 'Tells the color or the shape',
+    name: 'Tell the color or the shape',
     level: 3,
     description:
       'The same picture comes with two different instructions, so your child has to listen. Stress “color” or “shape” at first, then ask in a normal voice.',
@@ -204,7 +204,7 @@ const namingSkills = [
   },
   {
     id: 'concepts-shape-sides',
-    name: 'Counts sides and corners',
+    name: 'Count sides and corners',
     level: 3,
     description:
       'Keep one finger on the starting point while your child counts around the shape, so that nothing is counted twice.',

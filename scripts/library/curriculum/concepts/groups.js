@@ -28,7 +28,7 @@ const createCategoryCard = ({id, name, pictureName}, sdText) => ({
 module.exports = [
   addResponseModeNote({
     id: 'concepts-same-different',
-    name: 'Tells same from different',
+    name: 'Tell same from different',
     level: 2,
     description:
       'Name both things together first: “Apple, apple. Same!” Mix same and different pairs from the start, so that your child cannot just repeat your last word.',
@@ -44,7 +44,7 @@ module.exports = [
   }),
   {
     id: 'concepts-odd-one',
-    name: 'Finds the one that is different',
+    name: 'Find the one that is different',
     level: 2,
     description:
       'Point to each item and name it, changing your voice for the odd one, then fade that help. Your child points within the picture, and you score the answer. The later cards look more alike.',
@@ -57,7 +57,7 @@ module.exports = [
   },
   {
     id: 'concepts-find-categories',
-    name: 'Finds a group by its name',
+    name: 'Find a group by its name',
     level: 2,
     presentation: 'choice',
     description:
@@ -70,7 +70,7 @@ module.exports = [
   },
   addResponseModeNote({
     id: 'concepts-name-categories',
-    name: 'Names a group',
+    name: 'Name a group',
     level: 3,
     description:
       'Name the four things together, then ask for one word that covers them all. If your child gives a wider group, such as “food” for fruits, agree and ask what kind.',
@@ -80,7 +80,7 @@ module.exports = [
   }),
   {
     id: 'concepts-does-not-belong',
-    name: 'Finds what does not belong',
+    name: 'Find what does not belong',
     level: 3,
     description:
       'Go through the items as a prompt: “Is a dog an animal? Is a car an animal?” Pointing or naming both count. Once it is easy, ask your child why it does not belong.',
@@ -93,7 +93,7 @@ module.exports = [
   },
   {
     id: 'concepts-patterns',
-    name: 'Continues a simple pattern',
+    name: 'Continue a simple pattern',
     level: 2,
     description:
       'Touch and name each item in a steady rhythm, and pause at the question mark. Your child can name the answer or point to it in the tray below.',
@@ -101,7 +101,7 @@ module.exports = [
   },
   {
     id: 'concepts-longer-patterns',
-    name: 'Continues a longer pattern',
+    name: 'Continue a longer pattern',
     level: 3,
     description:
       'These patterns repeat in threes. Chant them with a short pause after each group. Your child can name the answer or point to it in the tray below.',
@@ -109,7 +109,7 @@ module.exports = [
   },
   addResponseModeNote({
     id: 'concepts-alike',
-    name: 'Tells how two things are alike',
+    name: 'Tell how two things are alike',
     level: 3,
     presentation: 'instruction',
     description:

@@ -50,7 +50,7 @@ const parseContrastCards = table =>
 const pointingSkills = [
   {
     id: 'concepts-big-small',
-    name: 'Finds big and small',
+    name: 'Find big and small',
     level: 1,
     description:
       'Spread your arms for “big” and pinch your fingers for “small” as a prompt, then fade the gestures. The two sizes swap sides from one trial to the next.',
@@ -62,7 +62,7 @@ const pointingSkills = [
   },
   {
     id: 'concepts-long-tall-short',
-    name: 'Finds long, tall and short',
+    name: 'Find long, tall and short',
     level: 2,
     description:
       'Run a finger along each item to feel the difference. Build real towers and roll dough snakes to compare, too.',
@@ -77,7 +77,7 @@ const pointingSkills = [
   },
   {
     id: 'concepts-full-open',
-    name: 'Finds full, empty, open and closed',
+    name: 'Find full, empty, open and closed',
     level: 2,
     description:
       'Show each pair with real things first: fill and empty a cup, open and close a door. Teach one pair of words at a time.',
@@ -91,7 +91,7 @@ const pointingSkills = [
   },
   {
     id: 'concepts-everyday-opposites',
-    name: 'Finds everyday opposites',
+    name: 'Find everyday opposites',
     level: 2,
     description:
       'The two things differ in only one way, so talk about what changed. Use the same words when you wash dishes, do laundry or turn on a light.',
@@ -106,7 +106,7 @@ const pointingSkills = [
   },
   {
     id: 'concepts-qualities',
-    name: 'Finds things by what they are like',
+    name: 'Find things by what they are like',
     level: 3,
     description:
       'These depend on knowing about the things, not just seeing them. Where it is safe, let your child feel, lift or taste real examples first.',
@@ -129,7 +129,7 @@ const pointingSkills = [
   },
   {
     id: 'concepts-three-sizes',
-    name: 'Finds biggest, smallest and medium',
+    name: 'Find biggest, smallest and medium',
     level: 3,
     description:
       'Teach “biggest” and “smallest” first, then explain that the one left over is medium. The medium one is not always in the middle.',
@@ -147,7 +147,7 @@ const pointingSkills = [
 const namingSkills = [
   {
     id: 'concepts-name-opposites',
-    name: 'Finishes opposites with a picture',
+    name: 'Finish opposites with a picture',
     level: 2,
     description:
       'Point to each side of the picture as you talk about it, and pause for your child to finish. Any word with the same meaning is correct, such as “shut” for “closed.”',
@@ -168,7 +168,7 @@ const namingSkills = [
   },
   {
     id: 'concepts-say-opposites',
-    name: 'Says the opposite',
+    name: 'Say the opposite',
     level: 3,
     presentation: 'instruction',
     description:

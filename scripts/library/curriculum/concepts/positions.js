@@ -38,7 +38,7 @@ const createPositionCards = (objectIds, positionIds, createInstruction) =>
 
 const createFindingSkill = objectId => ({
   id: `concepts-find-positions-${kebabCase(objectId)}`,
-  name: `Finds where the ${getObjectWord(objectId)} is`,
+  name: `Find where the ${getObjectWord(objectId)} is`,
   level: 2,
   presentation: 'choice',
   description:
@@ -67,7 +67,7 @@ const createOrderCards = (rows, getPictureName, questions) =>
 module.exports = [
   {
     id: 'concepts-place-objects',
-    name: 'Puts things in, on and under',
+    name: 'Put things in, on and under',
     level: 1,
     presentation: 'instruction',
     description:
@@ -86,7 +86,7 @@ module.exports = [
   ...['ball', 'cat', 'teddy_bear'].map(createFindingSkill),
   addResponseModeNote({
     id: 'concepts-name-first-positions',
-    name: 'Tells where: in, on, under',
+    name: 'Tell where: in, on, under',
     level: 2,
     description:
       'Look for the position word, not just “box” or “there.” A short answer such as “in the box” is enough. Prompt by starting the answer, or by showing the position with your hands.',
@@ -97,7 +97,7 @@ module.exports = [
   }),
   addResponseModeNote({
     id: 'concepts-name-more-positions',
-    name: 'Tells where: next to, behind, in front, between',
+    name: 'Tell where: next to, behind, in front, between',
     level: 3,
     description:
       'Set up the same scene with a toy and a box, and look at it from the same side as your child. A short answer such as “behind the box” is enough. “Beside” and “in the middle” are also correct where they fit.',
@@ -108,7 +108,7 @@ module.exports = [
   }),
   {
     id: 'concepts-top-middle-bottom',
-    name: 'Finds top, middle and bottom',
+    name: 'Find top, middle and bottom',
     level: 2,
     description:
       'Teach top and bottom first, and add middle last. Pointing to the item or naming it both count. Practice with real shelves and drawers as you put things away.',
@@ -120,7 +120,7 @@ module.exports = [
   },
   {
     id: 'concepts-first-second-last',
-    name: 'Finds first, second and last',
+    name: 'Find first, second and last',
     level: 3,
     description:
       'Explain that everyone is racing to the flag, so the one closest to it is first. Pointing or naming both count. Line up toys facing the other way for extra practice.',
@@ -132,7 +132,7 @@ module.exports = [
   },
   {
     id: 'concepts-left-right',
-    name: 'Knows left and right',
+    name: 'Know left and right',
     level: 3,
     presentation: 'instruction',
     description:

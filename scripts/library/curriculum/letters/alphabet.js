@@ -51,7 +51,7 @@ const createSoundCards = (rows, sdText) =>
 const createLetterSkills = ({id, label, letters}) => [
   {
     id: `letters-find-uppercase-${id}`,
-    name: `Finds capital letters ${label}`,
+    name: `Find capital letters ${label}`,
     level: 1,
     presentation: 'choice',
     description:
@@ -65,7 +65,7 @@ const createLetterSkills = ({id, label, letters}) => [
   },
   addResponseModeNote({
     id: `letters-name-uppercase-${id}`,
-    name: `Names capital letters ${label}`,
+    name: `Name capital letters ${label}`,
     level: 1,
     description:
       'Teach a few letters at a time, beginning with ones your child can already find. Say the name for them to repeat, then fade your help. Look for the same letters on signs and boxes.',
@@ -78,7 +78,7 @@ const createLetterSkills = ({id, label, letters}) => [
   }),
   {
     id: `letters-find-lowercase-${id}`,
-    name: `Finds lowercase letters ${label}`,
+    name: `Find lowercase letters ${label}`,
     level: 2,
     presentation: 'choice',
     description:
@@ -92,7 +92,7 @@ const createLetterSkills = ({id, label, letters}) => [
   },
   addResponseModeNote({
     id: `letters-name-lowercase-${id}`,
-    name: `Names lowercase letters ${label}`,
+    name: `Name lowercase letters ${label}`,
     level: 2,
     description:
       'The letter name alone is correct; your child need not say “lowercase.” Teach a few at a time. Writing the capital beside the letter is a good prompt if your child knows capitals. Mixing up mirror-image letters is common at first.',
@@ -105,7 +105,7 @@ const createLetterSkills = ({id, label, letters}) => [
   }),
   {
     id: `letters-write-${id}`,
-    name: `Writes capital letters ${label}`,
+    name: `Write capital letters ${label}`,
     level: 3,
     presentation: 'instruction',
     description:
@@ -121,7 +121,7 @@ const createLetterSkills = ({id, label, letters}) => [
 const createSoundSkills = (rows, index) => [
   {
     id: `letters-say-sounds-${index + 1}`,
-    name: `Says letter sounds, set ${index + 1}`,
+    name: `Say letter sounds, set ${index + 1}`,
     level: 2,
     description:
       'Ask for the sound, not the name. Keep it short and clean: “mmm,” not “muh.” The word on the card is only a guide for you. A child who does not speak can show the same knowledge with “Finds letters by sound.”',
@@ -129,7 +129,7 @@ const createSoundSkills = (rows, index) => [
   },
   {
     id: `letters-find-sounds-${index + 1}`,
-    name: `Finds letters by sound, set ${index + 1}`,
+    name: `Find letters by sound, set ${index + 1}`,
     level: 2,
     presentation: 'choice',
     description:
@@ -148,7 +148,7 @@ module.exports = [
   ...SOUND_GROUPS.flatMap(createSoundSkills),
   {
     id: 'letters-teams',
-    name: 'Says the sounds of letter pairs',
+    name: 'Say the sounds of letter pairs',
     level: 3,
     description:
       'Explain that two letters can work together to make one sound. Teach one pair at a time, then hunt for it in a favorite book. Where a pair has two common sounds, either is correct.',

@@ -13,7 +13,7 @@ const parseWordCards = (createInstruction, table) =>
 module.exports = [
   {
     id: 'letters-first-sounds',
-    name: 'Hears the first sound in a word',
+    name: 'Hear the first sound in a word',
     level: 2,
     description:
       'Stretch or repeat the first sound as a prompt: “sssun,” “b-b-ball.” Then say the word normally. Making the sound or pointing to its letter both count.',
@@ -37,7 +37,7 @@ module.exports = [
   },
   {
     id: 'letters-syllables',
-    name: 'Claps the syllables in a word',
+    name: 'Clap the syllables in a word',
     level: 2,
     description:
       'Say the word slowly and clap once for each beat together. Then let your child try alone. Taps, stomps or drumbeats work just as well.',
@@ -59,7 +59,7 @@ module.exports = [
   },
   {
     id: 'letters-rhymes',
-    name: 'Makes a rhyme',
+    name: 'Make a rhyme',
     level: 3,
     description:
       'Read rhyming books first, and point out that the words end the same way. Offer two choices as a prompt. Any rhyme counts, even a made-up word, whether spoken or on a speech device.',
@@ -83,7 +83,7 @@ module.exports = [
   },
   {
     id: 'letters-blending',
-    name: 'Blends sounds into a word',
+    name: 'Blend sounds into a word',
     level: 3,
     description:
       'Make each sound between the slashes, with a short pause in between. As a prompt, say them again closer together. Saying the word, signing it or selecting it on a device all count.',
@@ -108,7 +108,7 @@ module.exports = [
   },
   {
     id: 'letters-last-sounds',
-    name: 'Hears the last sound in a word',
+    name: 'Hear the last sound in a word',
     level: 3,
     description:
       'Teach this after first sounds. Slide your finger along the table as you say the word, and tap on the last sound. Making the sound or pointing to its letter both count.',

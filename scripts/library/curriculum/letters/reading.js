@@ -49,14 +49,14 @@ const parseTextCards = (table, defaultInstruction) =>
 const wordReadingSkills = [
   ...Object.entries(SHORT_VOWEL_WORDS).map(([vowel, words]) => ({
     id: `letters-short-${vowel}`,
-    name: `Reads short ${vowel} words`,
+    name: `Read short ${vowel} words`,
     level: 2,
     description: `Teach these once your child knows the letter sounds. Point under each letter as you make its sound, then slide your finger and say the word. Every word here has the short ${vowel} sound.`,
     cards: createReadingCards(words),
   })),
   ...SIGHT_WORD_SETS.map((words, index) => ({
     id: `letters-sight-words-${index + 1}`,
-    name: `Reads common words, set ${index + 1}`,
+    name: `Read common words, set ${index + 1}`,
     level: index < 2 ? 2 : 3,
     description:
       'These words turn up in almost every book. Teach three or four at a time. Sound out the regular parts, point out any surprising part, and use the word in a short sentence.',
@@ -64,7 +64,7 @@ const wordReadingSkills = [
   })),
   {
     id: 'letters-pair-words',
-    name: 'Reads words with sh, ch, th and ck',
+    name: 'Read words with sh, ch, th and ck',
     level: 3,
     description:
       'Teach the sounds of the letter pairs first. Point to the pair with two fingers to show that it makes one sound, then blend the word.',
@@ -74,7 +74,7 @@ const wordReadingSkills = [
   },
   {
     id: 'letters-blend-words',
-    name: 'Reads words with blends',
+    name: 'Read words with blends',
     level: 3,
     description:
       'Each consonant in these words keeps its own sound. If your child drops one, cover the first or last letter, read what is left, then add the letter back.',
@@ -84,7 +84,7 @@ const wordReadingSkills = [
   },
   {
     id: 'letters-silent-e',
-    name: 'Reads words with silent e',
+    name: 'Read words with silent e',
     level: 3,
     description:
       'Explain that the e at the end is silent and makes the other vowel say its name. Writing pairs such as “cap” and “cape” shows the change.',
@@ -94,7 +94,7 @@ const wordReadingSkills = [
   },
   {
     id: 'letters-vowel-teams',
-    name: 'Reads words with vowel pairs',
+    name: 'Read words with vowel pairs',
     level: 3,
     description:
       'Have your child find the two letters that work together and say their sound, then read the whole word. Teach one pair at a time.',
@@ -104,7 +104,7 @@ const wordReadingSkills = [
   },
   {
     id: 'letters-signs',
-    name: 'Reads words on signs',
+    name: 'Read words on signs',
     level: 3,
     description:
       'These are in capitals, as they are on most signs. Say what each one tells you to do, and look for it together when you are out.',
@@ -114,7 +114,7 @@ const wordReadingSkills = [
   },
   {
     id: 'letters-sentence-questions',
-    name: 'Reads a sentence and answers',
+    name: 'Read a sentence and answer',
     level: 3,
     description:
       'Let your child read the sentence, aloud or silently, before you ask the question. Leave it in view. Pointing to the word that answers the question also counts.',
@@ -137,7 +137,7 @@ module.exports = [
   ...wordReadingSkills,
   {
     id: 'letters-find-words',
-    name: 'Finds everyday words',
+    name: 'Find everyday words',
     level: 2,
     presentation: 'choice',
     description:
@@ -148,7 +148,7 @@ module.exports = [
   },
   {
     id: 'letters-find-similar-words',
-    name: 'Finds words that look alike',
+    name: 'Find words that look alike',
     level: 3,
     presentation: 'choice',
     description:
@@ -159,7 +159,7 @@ module.exports = [
   },
   {
     id: 'letters-read-and-do',
-    name: 'Reads and follows a direction',
+    name: 'Read and follow a direction',
     level: 3,
     description:
       'Do not read the direction aloud. Doing the action shows that your child understood, so no speech is needed. Prompt by pointing to the key word, then by acting it out.',
@@ -181,7 +181,7 @@ module.exports = [
   },
   {
     id: 'letters-spelling',
-    name: 'Spells short words',
+    name: 'Spell short words',
     level: 3,
     presentation: 'instruction',
     description:

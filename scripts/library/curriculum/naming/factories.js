@@ -1,4 +1,4 @@
-const {isPlural} = require('../../concepts/labels');
+const {getLabel, isPlural} = require('../../concepts/labels');
 const {createSkillFactory} = require('../../conceptSkills');
 const {splitWords} = require('../../skillTables');
 
@@ -14,17 +14,58 @@ const POINTING_TARGETS = {
   bowling_pins: 'the pins',
   finger: 'the raised finger',
   fishing_pole: 'the pole',
+  fried_egg: 'the egg',
   hockey_stick: 'the stick',
   lemur: 'the animal in the middle',
   lightning: 'the bolt',
   needle: 'the needle',
+  nest: 'the twigs',
   paddle: 'the paddle',
+  paint: 'the colors',
   river: 'the water',
   snorkel: 'the tube',
   tennis_racket: 'the racket',
   thumb: 'the thumb',
   tie: 'the tie',
+  tongue: 'the tongue',
 };
+
+// The pictures of these concepts fit a second answer equally well.
+const ALTERNATIVE_RESPONSES = {
+  blackbird: 'crow',
+  bolt: 'screw',
+  bouncing_a_ball: 'playing basketball',
+  calm: 'happy',
+  chipmunk: 'squirrel',
+  coffee: 'hot chocolate',
+  crocodile: 'alligator',
+  curry: 'rice',
+  goal: 'net',
+  grasshopper: 'cricket',
+  leopard: 'cheetah',
+  llama: 'alpaca',
+  lotion: 'soap',
+  moped: 'scooter',
+  mouth: 'lips',
+  prince: 'king',
+  princess: 'queen',
+  pudding: 'flan',
+  radish: 'beet',
+  raising_a_hand: 'waving',
+  rat: 'mouse',
+  sneezing: 'blowing their nose',
+  soup: 'stew',
+  sprout: 'plant',
+  sunrise: 'sunset',
+  video_game: 'controller',
+  water: 'drop',
+  wheel: 'tire',
+};
+
+const getNamingResponse = conceptId =>
+  [getLabel(conceptId), ALTERNATIVE_RESPONSES[conceptId]]
+    .filter(Boolean)
+    .join(' or ');
 
 const getObjectSdText = (word, conceptId) => {
   if (LOCATION_CONCEPT_IDS.includes(conceptId)) {
@@ -46,6 +87,7 @@ const createNamingFactory = getSdText =>
     presentation: 'picture',
     method: NAMING_METHOD,
     getSdText,
+    getTargetResponse: getNamingResponse,
   });
 
 module.exports = {
@@ -54,4 +96,5 @@ module.exports = {
   createFeelingSkill: createNamingFactory(() => 'How do they feel?'),
   createObjectSkill: createNamingFactory(getObjectSdText),
   createPersonSkill: createNamingFactory(() => 'Who is it?'),
+  getNamingResponse,
 };

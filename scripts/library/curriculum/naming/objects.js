@@ -129,7 +129,7 @@ module.exports = [
     name: 'Celebrations and stories',
     level: 2,
     conceptIds:
-      'heart pumpkin christmas_tree fireworks pinata ghost treasure_chest spaceship lantern carousel_horse',
+      'heart pumpkin christmas_tree fireworks ghost treasure_chest spaceship lantern carousel_horse',
     note: 'Accept “jack-o’-lantern” and “UFO.”',
   },
   {

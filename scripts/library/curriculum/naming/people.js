@@ -26,7 +26,6 @@ module.exports = [
       name: 'Story characters',
       level: 2,
       conceptIds: 'princess prince superhero fairy mermaid wizard ninja santa',
-      note: 'Accept “queen” and “king.”',
     },
     {
       id: 'naming-jobs',
@@ -51,7 +50,7 @@ module.exports = [
       level: 2,
       conceptIds:
         'climbing writing riding_a_bike taking_a_bath throwing bouncing_a_ball hugging laughing yawning sneezing',
-      note: 'The action word alone is enough at first. Accept “blowing their nose” for sneezing.',
+      note: 'The action word alone is enough at first.',
     },
     {
       id: 'naming-everyday-actions',
@@ -80,8 +79,8 @@ module.exports = [
       id: 'naming-more-feelings',
       name: 'More feelings',
       level: 3,
-      conceptIds: 'hurt hot cold excited worried calm loved',
-      note: 'Accept any close word, such as “nervous” or “relaxed.”',
+      conceptIds: 'hurt hot cold excited calm loved',
+      note: 'Accept any close word, such as “freezing” or “relaxed.”',
     },
   ].map(createFeelingSkill),
 ];

@@ -1,21 +1,22 @@
 const {isPlural} = require('../../concepts/labels');
 const {createSkillFactory, parseConceptCards} = require('../../conceptSkills');
-const {NAMING_METHOD} = require('./factories');
+const {NAMING_METHOD, getNamingResponse} = require('./factories');
 
 const NAMING_DEFAULTS = {domain: 'Naming', presentation: 'picture'};
 
 const createPhotoSkill = createSkillFactory({
   ...NAMING_DEFAULTS,
-  method: `${NAMING_METHOD} Photos show whether a word learned from drawings carries over to the real animal.`,
+  method: `${(NAMING_METHOD, getNamingResponse)} Photos show whether a word learned from drawings carries over to the real animal.`,
   getSdText: (word, conceptId) =>
     isPlural(conceptId) ? 'What animals are these?' : 'What animal is this?',
+  getTargetResponse: getNamingResponse,
   getImageRefs: conceptId => [`${conceptId}_photo`],
 });
 
 const createSentenceSkill = ({note, table, ...skill}) => ({
   ...skill,
   ...NAMING_DEFAULTS,
-  description: `${NAMING_METHOD} ${note}`,
+  description: `${(NAMING_METHOD, getNamingResponse)} ${note}`,
   cards: parseConceptCards(table),
 });
 
@@ -91,7 +92,7 @@ module.exports = [
     },
     {
       id: 'naming-describing',
-      name: 'Describes a picture',
+      name: 'Describing a picture',
       level: 3,
       note: 'Ask for the name and two more things about it. The card gives an example; anything true counts.',
       table: `

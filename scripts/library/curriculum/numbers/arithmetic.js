@@ -38,7 +38,7 @@ const parseEquationCards = expressions =>
 module.exports = [
   {
     id: 'numbers-add-pictures',
-    name: 'Adds with pictures',
+    name: 'Add with pictures',
     level: 2,
     description:
       'Count each group, then count everything together. Say the whole sum afterward: “Two and one make three.” Later, show how to count on from the first group.',
@@ -51,7 +51,7 @@ module.exports = [
   },
   {
     id: 'numbers-subtract-pictures',
-    name: 'Takes away with pictures',
+    name: 'Take away with pictures',
     level: 3,
     description:
       'Explain that the crossed-out ones are gone. Cover them with your hand as a prompt, and count what is left. Acting it out with snacks makes the idea clear.',
@@ -64,7 +64,7 @@ module.exports = [
   },
   {
     id: 'numbers-add-to-5',
-    name: 'Adds up to 5',
+    name: 'Add up to 5',
     level: 3,
     description:
       'Teach this after adding with pictures. Fingers and blocks are fair tools, and an answer found with them is independent.',
@@ -74,7 +74,7 @@ module.exports = [
   },
   {
     id: 'numbers-add-to-10',
-    name: 'Adds up to 10',
+    name: 'Add up to 10',
     level: 3,
     description:
       'Show how to start from the larger number and count on. Fingers and a number line are fair tools.',
@@ -84,7 +84,7 @@ module.exports = [
   },
   {
     id: 'numbers-subtract-to-5',
-    name: 'Subtracts within 5',
+    name: 'Subtract within 5',
     level: 3,
     description:
       'Hold up the first number on your fingers, and fold down the second. Say “take away” along with “minus” until the word is familiar.',
@@ -94,7 +94,7 @@ module.exports = [
   },
   {
     id: 'numbers-subtract-to-10',
-    name: 'Subtracts within 10',
+    name: 'Subtract within 10',
     level: 3,
     description:
       'Count back on a number line, or take blocks away from a row. Once it is easy, mix it with adding so that your child checks the sign.',
@@ -104,7 +104,7 @@ module.exports = [
   },
   {
     id: 'numbers-make-ten',
-    name: 'Makes ten',
+    name: 'Make ten',
     level: 3,
     description:
       'Count the empty boxes to find how many more are needed, then say the pair together: “Seven and three make ten.”',
@@ -117,7 +117,7 @@ module.exports = [
   },
   {
     id: 'numbers-stories',
-    name: 'Solves number stories',
+    name: 'Solve number stories',
     level: 3,
     presentation: 'instruction',
     description:
@@ -137,7 +137,7 @@ module.exports = [
   },
   {
     id: 'numbers-fractions',
-    name: 'Names halves, thirds and fourths',
+    name: 'Name halves, thirds and fourths',
     level: 3,
     description:
       'Count all the equal parts first, then the blue ones. Cutting a sandwich or folding paper shows the same idea. “Quarter” is also correct for “fourth.”',
@@ -150,7 +150,7 @@ module.exports = [
   },
   {
     id: 'numbers-coins',
-    name: 'Knows coins and their values',
+    name: 'Know coins and their values',
     level: 3,
     presentation: 'instruction',
     description:

@@ -60,7 +60,7 @@ const createNumeralComparisonCards = (word, selectNumber, pairs) =>
 const answeringSkills = [
   {
     id: 'numbers-count-1-5',
-    name: 'Counts 1 to 5 things',
+    name: 'Count 1 to 5 things',
     level: 1,
     description:
       'Touch each item once as you count together, then repeat the last number: “One, two, three. Three apples!” The trial is correct when your child gives the total, in words or on their fingers.',
@@ -68,7 +68,7 @@ const answeringSkills = [
   },
   {
     id: 'numbers-count-6-10',
-    name: 'Counts 6 to 10 things',
+    name: 'Count 6 to 10 things',
     level: 2,
     description:
       'Count row by row from the left, touching each item once. If your child rushes, slow the count with your own finger. Ask “So how many?” to check that the last number means the total.',
@@ -76,7 +76,7 @@ const answeringSkills = [
   },
   {
     id: 'numbers-count-11-20',
-    name: 'Counts 11 to 20 things',
+    name: 'Count 11 to 20 things',
     level: 3,
     description:
       'Each full row holds five. Count one by one at first, then show how to start from ten after the first two rows.',
@@ -91,7 +91,7 @@ const answeringSkills = [
   },
   {
     id: 'numbers-dice',
-    name: 'Reads the dots on a die',
+    name: 'Read the dots on a die',
     level: 2,
     description:
       'Counting the dots is fine at first. With practice your child will know each pattern at a glance, which makes board games easier.',
@@ -99,7 +99,7 @@ const answeringSkills = [
   },
   {
     id: 'numbers-ten-frames',
-    name: 'Reads a ten frame',
+    name: 'Read a ten frame',
     level: 2,
     description:
       'Show that a full row is always five, so your child can count on from there: “Five... six, seven.” An egg carton cut to ten cups makes a real one.',
@@ -107,7 +107,7 @@ const answeringSkills = [
   },
   {
     id: 'numbers-double-ten-frames',
-    name: 'Reads ten and some more',
+    name: 'Read ten and some more',
     level: 3,
     description:
       'The full frame is ten, so there is no need to count it. Say “ten,” then count on through the second frame.',
@@ -115,7 +115,7 @@ const answeringSkills = [
   },
   {
     id: 'numbers-compare-numerals',
-    name: 'Compares two numbers',
+    name: 'Compare two numbers',
     level: 3,
     description:
       'Build each number with blocks or find it on a number line, then fade that help. Teach “more” before “less.” Pointing to the number counts.',
@@ -144,7 +144,7 @@ module.exports = [
   ...answeringSkills,
   {
     id: 'numbers-find-quantity-1-5',
-    name: 'Finds a group of 1 to 5',
+    name: 'Find a group of 1 to 5',
     level: 1,
     presentation: 'choice',
     description:
@@ -153,7 +153,7 @@ module.exports = [
   },
   {
     id: 'numbers-find-quantity-6-10',
-    name: 'Finds a group of 6 to 10',
+    name: 'Find a group of 6 to 10',
     level: 2,
     presentation: 'choice',
     description:
@@ -162,7 +162,7 @@ module.exports = [
   },
   {
     id: 'numbers-give',
-    name: 'Counts out a number of things',
+    name: 'Count out a number of things',
     level: 2,
     presentation: 'instruction',
     description:
@@ -175,7 +175,7 @@ module.exports = [
   },
   {
     id: 'numbers-more',
-    name: 'Finds the group with more',
+    name: 'Find the group with more',
     level: 2,
     description:
       'The first cards can be judged at a glance; the last ones need counting. Your child points to a side, and you score the answer. Compare real snacks on two plates as well.',
@@ -183,7 +183,7 @@ module.exports = [
   },
   {
     id: 'numbers-fewer',
-    name: 'Finds the group with fewer',
+    name: 'Find the group with fewer',
     level: 3,
     description:
       'Teach this after “more.” Explain that “fewer” means “less” or “not as many.” Your child points to a side, and you score the answer.',

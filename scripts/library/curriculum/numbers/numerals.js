@@ -43,7 +43,7 @@ const createMissingNumberCards = (sequences, step = 1) =>
 const findingSkills = [
   {
     id: 'numbers-find-1-10',
-    name: 'Finds numbers 1 to 10',
+    name: 'Find numbers 1 to 10',
     level: 1,
     description:
       'Start with 1, 2 and 3. Point to the right number as a prompt, then wait longer before pointing. Teach 6 and 9 at different times, since they look alike.',
@@ -51,7 +51,7 @@ const findingSkills = [
   },
   {
     id: 'numbers-find-11-20',
-    name: 'Finds numbers 11 to 20',
+    name: 'Find numbers 11 to 20',
     level: 2,
     description:
       'Say the start of the word clearly, as in “FOUR-teen.” Eleven, twelve, thirteen and fifteen give few clues in their names and may take longer.',
@@ -59,7 +59,7 @@ const findingSkills = [
   },
   {
     id: 'numbers-find-two-digit',
-    name: 'Finds two-digit numbers that look alike',
+    name: 'Find two-digit numbers that look alike',
     level: 3,
     description:
       'These use the same digits in a different order. Say the number slowly and point out that the tens come first.',
@@ -70,7 +70,7 @@ const findingSkills = [
 const namingSkills = [
   {
     id: 'numbers-name-1-10',
-    name: 'Names numbers 1 to 10',
+    name: 'Name numbers 1 to 10',
     level: 1,
     description:
       'Teach a few at a time and mix their order, so that your child reads the number instead of counting along. Look for the same numbers on doors, clocks and elevators.',
@@ -78,7 +78,7 @@ const namingSkills = [
   },
   {
     id: 'numbers-name-11-20',
-    name: 'Names numbers 11 to 20',
+    name: 'Name numbers 11 to 20',
     level: 2,
     description:
       'If your child reads the digits one by one, say the whole number for them to repeat. Mix in numbers that they already know.',
@@ -86,7 +86,7 @@ const namingSkills = [
   },
   {
     id: 'numbers-name-tens',
-    name: 'Names the tens to 100',
+    name: 'Name the tens to 100',
     level: 3,
     description:
       'Count by tens down a hundred chart first. Stress the ending, so that “sixty” does not turn into “sixteen.”',
@@ -94,7 +94,7 @@ const namingSkills = [
   },
   {
     id: 'numbers-name-two-digit',
-    name: 'Names two-digit numbers',
+    name: 'Name two-digit numbers',
     level: 3,
     description:
       'Teach the tens first. Cover the second digit and say the tens word, then uncover it and add the ones: “forty... seven.”',
@@ -102,7 +102,7 @@ const namingSkills = [
   },
   {
     id: 'numbers-words',
-    name: 'Reads number words',
+    name: 'Read number words',
     level: 3,
     description:
       'Pair each word with its numeral on paper, then take the numeral away. Holding up that many fingers also shows that your child read the word.',
@@ -115,7 +115,7 @@ const namingSkills = [
   },
   {
     id: 'numbers-aloud',
-    name: 'Counts in order',
+    name: 'Count in order',
     level: 1,
     presentation: 'instruction',
     description:
@@ -130,7 +130,7 @@ const namingSkills = [
   },
   {
     id: 'numbers-after-before',
-    name: 'Tells the number after or before',
+    name: 'Tell the number after or before',
     level: 2,
     presentation: 'instruction',
     description:
@@ -150,7 +150,7 @@ const namingSkills = [
   },
   {
     id: 'numbers-missing',
-    name: 'Finds the missing number',
+    name: 'Find the missing number',
     level: 2,
     description:
       'Read the row aloud together and pause at the blank. A blank at the start is hardest, so count from a lower number as a prompt.',
@@ -171,7 +171,7 @@ const namingSkills = [
   },
   {
     id: 'numbers-skip-counting',
-    name: 'Counts by tens, fives and twos',
+    name: 'Count by tens, fives and twos',
     level: 3,
     description:
       'Tell your child what you are counting by, and chant the row together. Pairs of socks, hands and stacks of ten blocks show what the jumps mean.',
@@ -191,7 +191,7 @@ module.exports = [
   ...namingSkills,
   {
     id: 'numbers-write',
-    name: 'Writes numbers 0 to 10',
+    name: 'Write numbers 0 to 10',
     level: 3,
     presentation: 'instruction',
     description:

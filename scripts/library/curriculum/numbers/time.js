@@ -26,7 +26,7 @@ const createClockCards = (
 const readingSkills = [
   {
     id: 'numbers-clock-hours',
-    name: 'Tells time to the hour',
+    name: 'Tell time to the hour',
     level: 2,
     description:
       "Explain that the short red hand tells the hour, and that the long blue hand pointing straight up means “o'clock.” A toy clock with hands that move is a good prompt.",
@@ -34,7 +34,7 @@ const readingSkills = [
   },
   {
     id: 'numbers-clock-half-hours',
-    name: 'Tells time to the half hour',
+    name: 'Tell time to the half hour',
     level: 3,
     description:
       'The long hand pointing straight down means “thirty.” The short hand is between two numbers, and the hour is the one it has just passed. “Half past” is also correct.',
@@ -42,7 +42,7 @@ const readingSkills = [
   },
   {
     id: 'numbers-clock-quarter-hours',
-    name: 'Tells time to the quarter hour',
+    name: 'Tell time to the quarter hour',
     level: 3,
     description:
       'The long hand on the 3 means fifteen, and on the 9 it means forty-five. Remind your child to use the hour that the short hand has passed. “Quarter past” and “quarter to” are also correct.',
@@ -50,7 +50,7 @@ const readingSkills = [
   },
   {
     id: 'numbers-clock-five-minutes',
-    name: 'Tells time to five minutes',
+    name: 'Tell time to five minutes',
     level: 3,
     description:
       'Teach counting by fives first. Read the hour, then count by fives from the top of the clock around to the long hand.',
@@ -58,7 +58,7 @@ const readingSkills = [
   },
   {
     id: 'numbers-digital-time',
-    name: 'Reads a digital clock',
+    name: 'Read a digital clock',
     level: 3,
     description:
       "Read the hour, then the minutes. Two zeros are “o'clock,” and 9:05 is “nine oh five.” Link the times to things in your child's day.",
@@ -83,7 +83,7 @@ const readingSkills = [
 module.exports = [
   {
     id: 'numbers-find-clock-hours',
-    name: 'Finds the clock that shows the hour',
+    name: 'Find the clock that shows the hour',
     level: 2,
     presentation: 'choice',
     description:
