@@ -1,7 +1,9 @@
 const {
+  endSession,
   expectTrialCount,
   getButton,
   getScoreButton,
+  recordBehavior,
   recordReinforcer,
   recordTrial,
   startSession,
@@ -11,6 +13,7 @@ const {
   openSeededProgram,
   readStoredEvents,
 } = require('./steps/sessionProgram');
+const {waitUntilSynced} = require('./steps/sync');
 const {expect, test} = require('./support');
 
 const VIEWPORTS = [
@@ -101,6 +104,26 @@ test('forty correct trials on FR3 take 54 taps', async ({page, email}) => {
 
   expect(await readStoredEvents(page, 'reinforcementEvents')).toHaveLength(13);
   expect(await page.evaluate(() => window.tapCount)).toBe(54);
+});
+
+test('the server accepts everything that a session records', async ({
+  page,
+  email,
+}) => {
+  await startSequentialSession(page, email, 'Find the clothes');
+  await page
+    .getByRole('group', {name: 'Choices'})
+    .getByRole('button')
+    .first()
+    .click();
+  await expectTrialCount(page, 1);
+  await recordTrial(page, 'No response');
+  await recordReinforcer(page, 'Bubbles');
+  await recordBehavior(page, {behavior: 'Crying'});
+
+  await endSession(page);
+
+  await waitUntilSynced(page);
 });
 
 test('a session resumes on the same card after the app was closed', async ({

@@ -9,7 +9,7 @@ import {createSignedInPlatform, TEST_CREDENTIALS} from './startApp';
 import {readStoredValues} from './startDevice';
 import {createFarmProgram} from './startSessionApp';
 
-const SCORE_LOCK_MS = 250;
+export const SCORE_LOCK_MS = 250;
 
 /** Presses the last control with `role` and `name`, which is the one in the topmost sheet or dialog. */
 export const pressControl = async (role, name) => {
@@ -36,7 +36,7 @@ export const renderSessionSetup = async (program = createFarmProgram()) => {
   const network = server.createNetwork();
   await seedAccount(platform, program);
   render(<App platform={platform} network={network} />);
-  await pressButton('Open Maya');
+  await pressButton(/^Maya/);
   await pressControl('tab', 'Session');
   const storage = openAccountStorage(platform, TEST_CREDENTIALS.account.id);
   return {

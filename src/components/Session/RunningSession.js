@@ -61,7 +61,15 @@ export const RunningSession = ({records, skips}) => {
   const [overlay, setOverlay] = useState(null);
   const isIdle = isPaused || !turn;
 
-  const closeOverlay = () => setOverlay(null);
+  // The second tap of a double tap lands on whatever the first one uncovered, and must not score.
+  const closeOverlay = () => {
+    scoring.lockScoring();
+    setOverlay(null);
+  };
+  const resumeSession = () => {
+    scoring.lockScoring();
+    setPaused(false);
+  };
   const confirmEnd = () => setOverlay({type: 'end'});
   const openReinforcers = () => setOverlay({type: 'reinforcer'});
   const openBehavior = () => {
@@ -141,7 +149,7 @@ export const RunningSession = ({records, skips}) => {
             isPaused={isPaused}
             isLocked={scoring.isLocked}
             onSelect={scoring.scoreTouch}
-            onResume={() => setPaused(false)}
+            onResume={resumeSession}
           />
         }
         renderInstruction={progress =>

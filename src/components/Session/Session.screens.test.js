@@ -12,6 +12,7 @@ import {
   pressButton,
   pressControl,
   renderSession,
+  SCORE_LOCK_MS,
   scoreTrial,
 } from '~testing/renderSession';
 import {createFarmProgram} from '~testing/startSessionApp';
@@ -143,8 +144,17 @@ it('offers a typed reinforcer again in the Due banner', async () => {
   await pressButton('Reinforcer');
   fireEvent.changeText(screen.getByLabelText('Something else'), ' Tickles ');
   await pressButton('Record');
+  await advanceTime(SCORE_LOCK_MS);
   await scoreTrial('Correct');
   expect(screen.getByRole('button', {name: 'Gave Tickles'})).toBeOnTheScreen();
+});
+
+it('ignores a tap that follows the closing of a sheet at once', async () => {
+  const {readEvents} = await renderSession();
+  await pressButton('Reinforcer');
+  await pressButton('Bubbles');
+  await pressButton('Correct');
+  expect(await readEvents('trials')).toEqual([]);
 });
 
 it('preloads the next card’s picture', async () => {

@@ -22,7 +22,7 @@ const getDefaultPrompt = turn => {
   return turn.stimulus.options.length > 0 ? 'gestural' : 'model';
 };
 
-/** Scores `turn` with the selected prompt, and undoes the last trial. `isLocked` holds for a moment after each tap. */
+/** Scores `turn` with the selected prompt, and undoes the last trial. `isLocked` holds for a moment after each tap or `lockScoring()`. */
 export const useScoring = (turn, showConfirmation) => {
   const [runRecord, isRecording] = useCommand(recordTrial);
   const [runUndo, isUndoing] = useCommand(undoTrial);
@@ -45,8 +45,10 @@ export const useScoring = (turn, showConfirmation) => {
     return () => clearTimeout(timeoutId);
   }, [isDebouncing]);
 
+  const lockScoring = () => setIsDebouncing(true);
+
   const scoreTurn = async (result, selectedIndex) => {
-    setIsDebouncing(true);
+    lockScoring();
     const {isSuccess, result: receipt} = await runRecord(
       createTrialFields(turn, {result, prompt, selectedIndex}),
     );
@@ -81,6 +83,7 @@ export const useScoring = (turn, showConfirmation) => {
     prompt,
     isLocked: isDebouncing || isRecording || isUndoing,
     undoDeadlineMs: lastTrial?.undoDeadlineMs ?? 0,
+    lockScoring,
     selectPrompt: level => setSelection({turnIndex: turn.index, prompt: level}),
     scoreTurn,
     scoreTouch: index =>
