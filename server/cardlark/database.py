@@ -24,6 +24,9 @@ class Base(DeclarativeBase):
 
 db = SQLAlchemy(metadata=Base.metadata)
 
+# Execution options for reads, which save the BEGIN and ROLLBACK round trips.
+AUTOCOMMIT: dict[str, Any] = {"isolation_level": "AUTOCOMMIT"}
+
 
 @event.listens_for(Engine, "handle_error")
 def _remove_row_data(context: ExceptionContext) -> None:

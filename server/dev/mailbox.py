@@ -30,7 +30,7 @@ class Mailbox:
     def __init__(self, on_message: Callable[[ReceivedMessage], None] | None = None) -> None:
         self.messages: list[ReceivedMessage] = []
         self.refusals: dict[str, str] = {}
-        self._on_message = on_message
+        self.on_message = on_message
 
     def find_messages(self, recipient: str | None = None) -> list[ReceivedMessage]:
         """Return the messages to `recipient`, or all of them, newest first."""
@@ -61,8 +61,8 @@ class Mailbox:
                 html=_get_body(parsed, "html"),
             )
             self.messages.append(message)
-            if self._on_message:
-                self._on_message(message)
+            if self.on_message:
+                self.on_message(message)
         return "250 OK"
 
 

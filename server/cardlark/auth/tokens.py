@@ -15,13 +15,15 @@ from flask_jwt_extended import (
 )
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
-from sqlalchemy import delete, exists, select
+from sqlalchemy import bindparam, delete, select
 
 from cardlark.api import Blueprint
 from cardlark.auth.models import AccessToken, DeletedAccount
-from cardlark.database import db
+from cardlark.database import AUTOCOMMIT, db
 from cardlark.errors import UnauthorizedError
 from cardlark.extensions import jwt
+
+_SELECT_TOKEN = select(AccessToken.id).filter_by(id=bindparam("token_id"))
 
 
 def require_account(view: Callable[..., Any]) -> Any:
@@ -62,8 +64,8 @@ def verify_token(token: object) -> UUID | None:
 @jwt.token_in_blocklist_loader
 def _is_revoked(_header: dict[str, Any], claims: dict[str, Any]) -> bool:
     # A short-lived connection: db.session would hold one while a slow client sends its body.
-    with db.engine.connect() as connection:
-        return not connection.scalar(select(exists().where(AccessToken.id == UUID(claims["jti"]))))
+    with db.engine.connect().execution_options(**AUTOCOMMIT) as connection:
+        return connection.scalar(_SELECT_TOKEN, {"token_id": UUID(claims["jti"])}) is None
 
 
 @jwt.revoked_token_loader

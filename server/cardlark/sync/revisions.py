@@ -6,10 +6,18 @@ skips one. A sequence or a timestamp would let a later number commit first.
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from cardlark.auth.models import Account
 from cardlark.database import db
+
+# FOR NO KEY UPDATE, which does not block inserts that merely reference the account.
+_LOCK_ACCOUNT = (
+    select(Account)
+    .filter_by(id=bindparam("account_id"))
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
 
 
 def lock_account(account_id: UUID) -> Account | None:
@@ -17,13 +25,7 @@ def lock_account(account_id: UUID) -> Account | None:
 
     Take this lock before any lock on the account's records, and hold it for no network call.
     """
-    # FOR NO KEY UPDATE, which does not block inserts that merely reference the account.
-    return db.session.scalar(
-        select(Account)
-        .filter_by(id=account_id)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
+    return db.session.scalar(_LOCK_ACCOUNT, {"account_id": account_id})
 
 
 def allocate_revisions(locked_account: Account, count: int) -> range:

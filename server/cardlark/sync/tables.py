@@ -44,18 +44,14 @@ class ChangeTable:
         self._entity_name = entity_name
         self._payload_fields = list(payload_type.__annotations__)
         self._columns = inspect(model).columns
-        self._is_in_account = model.account_id == bindparam("owner_id", type_=Uuid)
-        # One array literal costs a fraction of one parameter per id.
-        self._has_id = model.id == any_(cast(bindparam("ids", type_=Text), ARRAY(Uuid)))
+        self.is_in_account = model.account_id == bindparam("owner_id", type_=Uuid)
+        self._has_id = model.id == any_(bindparam("ids", type_=ARRAY(Uuid(as_uuid=False))))
 
     def read_by_ids(self, account_id: UUID, ids: Collection[str]) -> list[Change]:
-        statement = self._select.where(self._has_id)
-        return self._read(statement, owner_id=account_id, ids=_format_uuid_array(ids))
+        return self._read(self._select_by_ids, owner_id=account_id, ids=list(ids))
 
     def read_by_revision(self, account_id: UUID, since: int, until: int) -> list[Change]:
-        revision = self.model.revision
-        statement = self._select.where(revision > since, revision <= until).order_by(revision)
-        return self._read(statement, owner_id=account_id)
+        return self._read(self._select_by_revision, owner_id=account_id, since=since, until=until)
 
     def write(self, locked_account: Account, changes: Sequence[Change]) -> None:
         """Insert or replace records, each under a new revision. No record may appear twice."""
@@ -76,8 +72,8 @@ class ChangeTable:
         db.session.connection().execute(self._upsert, parameters)
 
     def delete_by_ids(self, account_id: UUID, ids: Collection[str]) -> None:
-        statement = delete(self.model).where(self._is_in_account, self._has_id)
-        parameters = {"owner_id": account_id, "ids": _format_uuid_array(ids)}
+        statement = delete(self.model).where(self.is_in_account, self._has_id)
+        parameters = {"owner_id": account_id, "ids": list(ids)}
         db.session.connection().execute(statement, parameters)
 
     def _read(self, statement: Select[*tuple[Any, ...]], **parameters: object) -> list[Change]:
@@ -102,7 +98,17 @@ class ChangeTable:
     @cached_property
     def _select(self) -> Select[*tuple[Any, ...]]:
         columns = [_format_for_json(self._columns[to_snake(field)]) for field in self._fields]
-        return select(*columns).where(self._is_in_account)
+        return select(*columns).where(self.is_in_account)
+
+    @cached_property
+    def _select_by_ids(self) -> Select[*tuple[Any, ...]]:
+        return self._select.where(self._has_id)
+
+    @cached_property
+    def _select_by_revision(self) -> Select[*tuple[Any, ...]]:
+        revision = self.model.revision
+        is_in_range = (revision > bindparam("since"), revision <= bindparam("until"))
+        return self._select.where(*is_in_range).order_by(revision)
 
     @cached_property
     def _upsert(self) -> Insert:
@@ -125,10 +131,6 @@ class ChangeTable:
                 if not target.primary_key
             },
         )
-
-
-def _format_uuid_array(ids: Collection[str]) -> str:
-    return "{" + ",".join(ids) + "}"
 
 
 def _format_for_json(source: ColumnElement[Any]) -> ColumnElement[Any]:
