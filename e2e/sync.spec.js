@@ -73,7 +73,7 @@ test('two devices converge after both worked offline', async ({
   for (const device of devices) {
     await expect(getChildTile(device, 'Mia')).toContainText('1 trial today');
     await expect(getChildTile(device, 'Mia')).toContainText('1 in training');
-    await expect(device.getByRole('button', {name: /^Open /})).toHaveCount(1);
+    await expect(device.getByRole('button', {name: /^Edit /})).toHaveCount(1);
     await waitUntilSynced(device);
     expect(await readTrialResults(device)).toEqual(['correct']);
   }

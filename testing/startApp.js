@@ -19,10 +19,15 @@ export const offlineNetwork = {
   openSocket: () => ({on: () => {}, connect: () => {}, disconnect: () => {}}),
 };
 
-const runningTasks = [];
+const runningTasks = new Set();
+
+const stopTask = task => {
+  task.cancel();
+  runningTasks.delete(task);
+};
 
 afterEach(() => {
-  runningTasks.splice(0).forEach(task => task.cancel());
+  runningTasks.forEach(stopTask);
 });
 
 /** Resolves once `predicate(state)` holds. */
@@ -59,7 +64,7 @@ export const startApp = async ({platform, network = offlineNetwork} = {}) => {
   const appPlatform = platform ?? (await createSignedInPlatform());
   const {store, start} = createAppStore({platform: appPlatform, network});
   const task = start();
-  runningTasks.push(task);
+  runningTasks.add(task);
   await waitForState(store, state => selectAuthStatus(state) !== 'starting');
-  return {store, platform: appPlatform, stop: () => task.cancel()};
+  return {store, platform: appPlatform, stop: () => stopTask(task)};
 };

@@ -32,6 +32,7 @@ export class Program {
       librarySkillIds,
       getLibrarySkills().map(skill => skill.id),
     );
+    librarySkillIds.forEach(() => this.#addSkill());
   }
 
   /** Returns the next session's targets. The active skills take turns. */

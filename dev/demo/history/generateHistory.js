@@ -152,7 +152,7 @@ function* generateChild(childIndex, options) {
  * `childCount` x `dayCount` x `trialsPerDay`.
  */
 export function* generateHistory({
-  seed = 'cardlark',
+  seed = 'demo',
   childCount = 2,
   dayCount = 42,
   trialsPerDay = 80,

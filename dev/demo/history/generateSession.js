@@ -8,7 +8,7 @@ import {ABC_EPISODES, SESSION_NOTES} from './profiles';
 
 const TRIAL_INTERVAL_MS = 17_000;
 const INITIAL_ACCURACY = 0.15;
-const FINAL_ACCURACY = 0.97;
+const FINAL_ACCURACY = 0.99;
 
 /** Returns how far a card is learned, from 0 on its first day to 1. */
 const getProficiency = ({card, firstTrialDate, learningDayCount}, date) =>

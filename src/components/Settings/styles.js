@@ -5,7 +5,11 @@ import {colors, sizes, spacing} from '~/theme';
 const TILE_PADDING = spacing.lg + spacing.xs;
 
 export const styles = StyleSheet.create({
-  column: {width: '100%', maxWidth: sizes.form, alignSelf: 'center'},
+  column: {
+    width: '100%',
+    maxWidth: sizes.form + 2 * spacing.xl,
+    alignSelf: 'center',
+  },
   content: {paddingBottom: spacing.xl, gap: spacing.lg},
   account: {flexDirection: 'row', alignItems: 'center', gap: spacing.lg},
   row: {

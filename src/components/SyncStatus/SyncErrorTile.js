@@ -20,7 +20,7 @@ export const SyncErrorTile = ({syncError, onDiscard}) => {
   const [retry, isRetrying] = useCommand(retrySyncErrors);
   const name = formatChangeName(change);
   const details = [
-    child?.firstName,
+    change.entity !== 'child' && child?.firstName,
     formatShortDate(new Date(change.updatedAt)),
   ];
   return (

@@ -5,7 +5,8 @@ import {radii, sizes, spacing} from '~/theme';
 export const styles = StyleSheet.create({
   indicator: {
     minHeight: sizes.touchTarget,
-    padding: spacing.xs,
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.sm,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
@@ -16,7 +17,11 @@ export const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: spacing.sm,
   },
-  column: {width: '100%', maxWidth: sizes.form, alignSelf: 'center'},
+  column: {
+    width: '100%',
+    maxWidth: sizes.form + 2 * spacing.xl,
+    alignSelf: 'center',
+  },
   content: {paddingBottom: spacing.xl, gap: spacing.md},
   row: {flexDirection: 'row', gap: spacing.lg},
   rowText: {flex: 1, gap: spacing.xs},

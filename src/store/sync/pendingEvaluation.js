@@ -11,6 +11,10 @@ const CARDS_PER_TRANSACTION = 60;
 
 const getPendingKey = childId => `${PENDING_EVALUATION_PREFIX}${childId}`;
 
+/** A card that is missing or becomes promotable later is queued when its own record arrives. */
+const isPromotable = card =>
+  card?.statusSetBy === 'auto' && card.status !== 'mastered';
+
 /** A running session does not count toward mastery. Its end arrives later and names its cards. */
 const listAffectedCardIds = async (transaction, {entity, record}) => {
   switch (entity) {
@@ -39,7 +43,9 @@ export const queueEvaluation = async (transaction, changedRecords) => {
     const cardIds = new Set(storedIds);
     for (const changedRecord of childRecords) {
       const affectedIds = await listAffectedCardIds(transaction, changedRecord);
-      affectedIds.forEach(cardId => cardIds.add(cardId));
+      affectedIds
+        .filter(cardId => isPromotable(transaction.getRecord('card', cardId)))
+        .forEach(cardId => cardIds.add(cardId));
     }
     if (cardIds.size > (storedIds?.length ?? 0)) {
       transaction.setValue(getPendingKey(childId), {

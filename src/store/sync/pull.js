@@ -77,14 +77,19 @@ const applyPage = async (database, {changes, cursor, hasMore}) => {
 /**
  * Pulls and stores every page after the cursor. Returns false if an epoch change ended the pull early.
  * `onProgress({receivedCount, totalCount})` is called only for a pull of several pages.
+ * A record rewritten during the last request arrives in a later pull, so `isExhaustive` continues until the cursor stops moving.
  */
-export const pullChanges = async ({database, http}, onProgress) => {
+export const pullChanges = async (
+  {database, http},
+  {isExhaustive, onProgress},
+) => {
   const startCursor = await database.runTransaction(
     transaction => transaction.getValue(CURSOR_KEY) ?? 0,
   );
-  let page = {cursor: startCursor, hasMore: true};
-  while (page.hasMore) {
-    page = await getChanges(http, page.cursor);
+  let since = startCursor;
+  let hasNextPage = true;
+  while (hasNextPage) {
+    const page = await getChanges(http, since);
     if (await storeEpoch(database, page.epoch)) {
       return false;
     }
@@ -96,6 +101,8 @@ export const pullChanges = async ({database, http}, onProgress) => {
         totalCount: receivedCount + page.remainingCount,
       });
     }
+    hasNextPage = isExhaustive ? page.cursor !== since : page.hasMore;
+    since = page.cursor;
   }
   return true;
 };

@@ -32,10 +32,10 @@ export const runSyncCycle = async connection => {
   while (!isPullComplete) {
     await pushOutbox(connection);
     await resendAfterRestore(connection);
-    await startRestoringDiscarded(database);
-    isPullComplete = await pullChanges(connection, progress =>
-      dispatch(pullProgressed(progress)),
-    );
+    isPullComplete = await pullChanges(connection, {
+      isExhaustive: await startRestoringDiscarded(database),
+      onProgress: progress => dispatch(pullProgressed(progress)),
+    });
   }
   await finishRestoringDiscarded(database);
   await evaluatePendingCards(database);

@@ -80,7 +80,7 @@ export const markDiscarded = (database, keys) =>
     }
   });
 
-/** Rewinds the cursor if a change was discarded. Call it before a pull. */
+/** Rewinds the cursor if a change was discarded. Call it before a pull. Returns whether any record is being restored. */
 export const startRestoringDiscarded = async database => {
   const syncErrors = await readSyncErrors(database, 'discarded');
   const tombstoneKeys = syncErrors
@@ -93,9 +93,10 @@ export const startRestoringDiscarded = async database => {
     transaction.setValue(syncError.key, {...syncError, state: 'restoring'});
     transaction.setValue(CURSOR_KEY, 0);
   });
+  return (await readSyncErrors(database, 'restoring')).length > 0;
 };
 
-/** Erases the discarded records that the server does not hold. Call it after a pull's last page. */
+/** Erases the discarded records that the server does not hold. Call it after an exhaustive pull. */
 export const finishRestoringDiscarded = async database => {
   const syncErrors = await readSyncErrors(database, 'restoring');
   await runForEach(database, syncErrors, async (transaction, {key, change}) => {

@@ -120,6 +120,30 @@ describe('Discard', () => {
     expect(device.getRecord('card', CARD.id).sdText).toBe('Accepted');
   });
 
+  it('keeps a child that another device edits during the pull', async () => {
+    const device = await startSynced(PROGRAM);
+    const otherDevice = await startSynced();
+    refuseChanges(() => true);
+    await device.dispatch(saveChild({id: CHILD.id, firstName: 'Refused'}));
+    await device.sync();
+    acceptChanges();
+    jest
+      .spyOn(device.network, 'intercept')
+      .mockImplementationOnce(async (_request, handle) => {
+        const {data} = handle();
+        await otherDevice.dispatch(saveChild({id: CHILD.id, firstName: 'Mia'}));
+        await otherDevice.sync();
+        return {
+          data: {
+            ...data,
+            changes: data.changes.filter(({entity}) => entity !== 'child'),
+          },
+        };
+      });
+    await resolveErrors(device, discardSyncErrors);
+    expect(device.getRecord('child', CHILD.id).firstName).toBe('Mia');
+  });
+
   it('brings back a child whose deletion was refused', async () => {
     const device = await startSynced(PROGRAM);
     refuseChanges(() => true);

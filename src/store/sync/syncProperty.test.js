@@ -96,6 +96,8 @@ const STEP_HANDLERS = {
 };
 
 const runSteps = async steps => {
+  // Recorded mock calls would keep every earlier case's stores in memory.
+  jest.clearAllMocks();
   jest.setSystemTime(new Date('2027-01-10T09:00:00Z'));
   const server = createMemoryServer({pageSize: 5});
   const firstDevice = await startDevice(server, {records: PROGRAM});
