@@ -18,6 +18,7 @@ module.exports = mergeConfig(deviceConfig, {
     resolveRequest,
   },
   serializer: {getModulesRunBeforeMainModule: () => []},
+  transformerPath: require.resolve('./transformWorker'),
   transformer: {
     assetRegistryPath: 'react-native-web/dist/modules/AssetRegistry',
   },

@@ -17,7 +17,7 @@ const openProgram = async records => {
   const platform = await createSignedInPlatform();
   await seedAccount(platform, records);
   render(<App platform={platform} network={offlineNetwork} />);
-  await pressButton(/^Open Maya/);
+  await pressButton(/^Maya/);
 };
 
 const openCowMenu = async records => {
