@@ -47,7 +47,7 @@ test('a new skill opens and takes a pasted list of cards', async ({
   await clickButton(page, 'Save');
 
   await expect(getNamedButton(page, 'Family')).toHaveAccessibleName(
-    'Family, 2 not started',
+    'Family 2 not started',
   );
   await expect(page.getByRole('heading', {name: 'naming'})).toHaveCount(1);
 });

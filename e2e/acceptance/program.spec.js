@@ -22,7 +22,7 @@ test.beforeEach(async ({page, email}) => {
 
 test('acceptance check 2: Library copy', async ({page}) => {
   await expect(getNamedButton(page, 'Farm animals')).toHaveAccessibleName(
-    'Farm animals, 10 not started',
+    'Farm animals 10 not started',
   );
 
   await openCardMenu(page, 'Cow');
@@ -49,6 +49,6 @@ test('acceptance check 6: Manual override', async ({page}) => {
 
   await page.getByRole('tab', {name: 'Program'}).click();
   await expect(getNamedButton(page, 'Cow')).toHaveAccessibleName(
-    /^Cow, Mastered, Set by you on /,
+    /^Cow Mastered Set by you on /,
   );
 });

@@ -103,6 +103,6 @@ test('acceptance check 5: Auto acquired, in the program', async ({
   await closeSummary(page);
   await openSkill(page, 'Farm animals');
   await expect(getNamedButton(page, 'Cow')).toHaveAccessibleName(
-    /^Cow, Acquired/,
+    /^Cow Acquired/,
   );
 });

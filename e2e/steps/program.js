@@ -6,9 +6,13 @@ const {addChild, openChild} = require('./children');
 const clickButton = (page, name) =>
   page.getByRole('button', {name, exact: true}).click();
 
-/** Skill tiles and card rows are labelled "<name>, <details>". */
+// What follows the name in a skill tile, a library tile or a card row.
+const DETAILS = /\d+ |No cards|In |Not started|Acquired|Mastered|Needs review/;
+
 const getNamedButton = (page, name) =>
-  page.getByRole('button', {name: new RegExp(`^${escapeRegExp(name)}, `)});
+  page.getByRole('button', {
+    name: new RegExp(`^${escapeRegExp(name)} (${DETAILS.source})`),
+  });
 
 const searchLibrary = (page, query) =>
   page.getByRole('textbox', {name: 'Search skills and cards'}).fill(query);

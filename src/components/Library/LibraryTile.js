@@ -28,10 +28,7 @@ export const LibraryTile = memo(
       ? t('library.inProgram', {name: child.firstName})
       : formatContents(skill, matchingCards.length);
     return (
-      <Touchable
-        aria-label={`${skill.name}, ${caption}`}
-        style={styles.tile}
-        onPress={() => onSelect(skill.id)}>
+      <Touchable style={styles.tile} onPress={() => onSelect(skill.id)}>
         <SkillCover
           cards={matchingCards}
           tone={getDecorativeTone(skill.name)}

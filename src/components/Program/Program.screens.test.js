@@ -22,8 +22,8 @@ const openProgram = async records => {
 
 const openCowMenu = async records => {
   await openProgram(records);
-  await pressButton(/^Farm animals, /);
-  await pressButton(/^Cow, /);
+  await pressButton('Farm animals');
+  await pressButton('Cow');
 };
 
 const createSiblingCard = fields =>
@@ -36,7 +36,7 @@ it('marks a library skill once it is added', async () => {
     screen.getByLabelText('Search skills and cards'),
     'zoo animal',
   );
-  await pressButton(/^Zoo animals, /);
+  await pressButton('Zoo animals');
 
   await pressButton('Add 10 cards');
 
@@ -77,7 +77,7 @@ it('offers to add cards once the last one is deleted', async () => {
 
 it('applies a skill’s own criteria', async () => {
   await openProgram(PROGRAM);
-  await pressButton(/^Farm animals, /);
+  await pressButton('Farm animals');
   await pressButton('Edit skill');
 
   await press('switch', 'Use different criteria for this skill');
@@ -91,7 +91,7 @@ it('applies a skill’s own criteria', async () => {
 
 it('adds a pasted list of cards', async () => {
   await openProgram(PROGRAM);
-  await pressButton(/^Farm animals, /);
+  await pressButton('Farm animals');
   await pressButton('Add a list');
 
   fireEvent.changeText(

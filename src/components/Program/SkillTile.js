@@ -25,7 +25,6 @@ export const SkillTile = memo(({skill, cards, isSelected, onOpen}) => {
   const summary = formatStatusCounts(statusCounts) || t('program.noCards');
   return (
     <Touchable
-      aria-label={`${skill.name}, ${summary}`}
       style={[styles.skillTile, isSelected && styles.selectedTile]}
       onPress={() => onOpen(skill.id)}>
       <CardThumbnail

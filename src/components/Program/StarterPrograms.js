@@ -21,11 +21,15 @@ const COVER_TONES = [tones.green, tones.amber, tones.blue];
 const StarterTile = ({starterProgram, tone, isDisabled, onStart}) => {
   const {hasTwoPanes} = useLayout();
   const {name, description, skills} = starterProgram;
+  // Every skill's first card, then the second ones for programs with few pictures.
+  const coverCards = [0, 1].flatMap(index =>
+    skills.map(skill => skill.cards[index]),
+  );
   const cardCount = sumBy(skills, 'cards.length');
   return (
     <View style={[styles.starterTile, hasTwoPanes && styles.fill]}>
       <SkillCover
-        cards={skills.map(skill => skill.cards[0])}
+        cards={coverCards}
         tone={tone}
         height={hasTwoPanes ? 120 : 96}
       />

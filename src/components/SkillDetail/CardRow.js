@@ -23,11 +23,7 @@ const formatInstruction = card =>
 
 export const CardRow = memo(
   ({card, progressText, isReviewNeeded, hasHandle, onOpen}) => {
-    const label = getCardLabel(card);
     const instruction = formatInstruction(card);
-    const statusText = isReviewNeeded
-      ? t('skillDetail.needsReview')
-      : t(`teaching.statuses.${card.status}`);
     return (
       <View style={styles.row}>
         {hasHandle && (
@@ -35,22 +31,17 @@ export const CardRow = memo(
             <GripVertical size={20} color={colors.controlOff} />
           </Sortable.Handle>
         )}
-        <Touchable
-          aria-label={[label, statusText, instruction, progressText]
-            .filter(Boolean)
-            .join(', ')}
-          style={styles.rowContent}
-          onPress={() => onOpen(card.id)}>
+        <Touchable style={styles.rowContent} onPress={() => onOpen(card.id)}>
           <CardThumbnail card={card} />
           <View style={styles.rowText}>
             <View style={styles.rowTitle}>
               <Text variant="strong" numberOfLines={2} style={styles.rowLabel}>
-                {label}
+                {getCardLabel(card)}
               </Text>
               {isReviewNeeded ? (
                 <Badge
                   icon={TriangleAlert}
-                  label={statusText}
+                  label={t('skillDetail.needsReview')}
                   tone={tones.amber}
                 />
               ) : (

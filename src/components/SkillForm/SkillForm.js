@@ -122,7 +122,7 @@ export const SkillForm = ({route}) => {
           control={control}
           name="name"
           label={t('skillForm.name')}
-          placeholder={t('skillForm.namePlaceholder')}
+          hint={t('skillForm.nameHint')}
         />
         <DomainFields control={control} />
         <TextField

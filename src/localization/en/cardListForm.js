@@ -1,5 +1,5 @@
 export const cardListForm = {
-  title: 'Add a list of cards',
+  title: 'Add a list',
   lineType: 'Each line is',
   lineTypes: {
     answer: 'An answer',

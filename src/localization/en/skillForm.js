@@ -3,7 +3,7 @@ export const skillForm = {
   editTitle: 'Edit skill',
   name: 'Name',
   nameRequired: 'Enter a name for this skill.',
-  namePlaceholder: 'Family members',
+  nameHint: 'Such as “Family members” or “Getting dressed”.',
   domain: 'Domain',
   domainHint: 'The group it appears under. Choose one, or type your own.',
   domainRequired: 'Choose a domain, or type one.',
