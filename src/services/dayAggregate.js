@@ -3,6 +3,7 @@ import groupBy from 'lodash/groupBy';
 import mapValues from 'lodash/mapValues';
 import pick from 'lodash/pick';
 import sortBy from 'lodash/sortBy';
+import sortedIndexBy from 'lodash/sortedIndexBy';
 import unionBy from 'lodash/unionBy';
 
 export const RECENT_TOUCH_COUNT = 20;
@@ -55,5 +56,19 @@ export const computeDayAggregate = day => ({
 });
 
 /** Returns `aggregates` of one child with `changedAggregates` added or replaced, oldest first. */
-export const mergeAggregates = (aggregates, changedAggregates) =>
-  sortBy(unionBy(changedAggregates, aggregates, 'localDate'), 'localDate');
+export const mergeAggregates = (aggregates, changedAggregates) => {
+  // Only the days from the earliest change on are sorted, so a trial today sorts one day.
+  const startIndex = Math.min(
+    ...changedAggregates.map(aggregate =>
+      sortedIndexBy(aggregates, aggregate, 'localDate'),
+    ),
+  );
+  const laterAggregates = unionBy(
+    changedAggregates,
+    aggregates.slice(startIndex),
+    'localDate',
+  );
+  return aggregates
+    .slice(0, startIndex)
+    .concat(sortBy(laterAggregates, 'localDate'));
+};

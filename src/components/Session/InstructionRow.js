@@ -10,12 +10,21 @@ import {Text} from '~/common/Text/Text';
 import {Touchable} from '~/common/Touchable/Touchable';
 import {useLayout} from '~/hooks/useLayout';
 import {t} from '~/localization';
-import {colors, tones} from '~/theme';
+import {colors, tones, typography} from '~/theme';
 
 import {styles} from './styles';
 
-const MAX_LINE_COUNT = 5;
-const LONG_INSTRUCTION_LENGTH = {phone: 24, tablet: 70};
+const MAX_LINE_COUNT = 9;
+/** The characters of a heading that fit on one line. */
+const LINE_LENGTHS = {phone: 24, tablet: 70};
+
+const getInstructionStyle = (sdText, isTablet) => {
+  const lineCount = sdText.length / LINE_LENGTHS[isTablet ? 'tablet' : 'phone'];
+  if (lineCount > 4) {
+    return styles.longInstruction;
+  }
+  return lineCount > 1 ? typography.strong : typography.heading;
+};
 
 const Instruction = ({turn}) => {
   const {isTablet} = useLayout();
@@ -28,13 +37,11 @@ const Instruction = ({turn}) => {
       </Text>
     );
   }
-  const isLong =
-    card.sdText.length > LONG_INSTRUCTION_LENGTH[isTablet ? 'tablet' : 'phone'];
   return (
     <InstructionText
       adjustsFontSizeToFit
       sdText={card.sdText}
-      variant={isLong ? 'strong' : 'heading'}
+      style={getInstructionStyle(card.sdText, isTablet)}
       numberOfLines={MAX_LINE_COUNT}
     />
   );

@@ -48,7 +48,7 @@ export const controlStyles = StyleSheet.create({
   reinforcerChip: {
     flexGrow: 1,
     minHeight: 56,
-    minWidth: 140,
+    flexBasis: 140,
     borderRadius: radii.tile,
   },
 });

@@ -95,6 +95,7 @@ export const styles = StyleSheet.create({
   },
   stageControl: {width: '100%', maxWidth: 300},
   instructionSlot: {minHeight: 60, justifyContent: 'center'},
+  longInstruction: {fontSize: 13, lineHeight: 17},
   instructionRow: {...row, paddingVertical: spacing.xs, gap: spacing.sm},
   textButton: {
     ...row,

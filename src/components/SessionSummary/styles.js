@@ -13,7 +13,7 @@ export const styles = StyleSheet.create({
   twoPanes: {flexDirection: 'row', alignItems: 'flex-start'},
   sidePane: {width: 380},
   totals: {...row, flexWrap: 'wrap', rowGap: spacing.md},
-  total: {width: '20%', minWidth: 96, alignItems: 'center'},
+  total: {flexGrow: 1, flexBasis: 92, alignItems: 'center'},
   celebration: {
     padding: spacing.lg + spacing.xs,
     gap: spacing.lg,
