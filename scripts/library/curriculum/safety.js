@@ -34,7 +34,7 @@ module.exports = defineSkills({domain: 'Safety', presentation: 'instruction'}, [
     cards: parseCards(`
   seat | Climb into your car seat. | Gets into the car seat
   buckle | Time to buckle up. | Helps with the straps
-  stay | Keep your buckle on until I open it. | Stays buckled
+  stay | Stay buckled until I help you out. | Stays buckled
   car | Put your hand on the car and wait for me. | Waits with a hand on the car
   lot | Hold my hand in the parking lot. | Holds hands in the parking lot
   cart | Hold on to the cart. | Stays with the cart

@@ -7,6 +7,8 @@ const BLUR_SIGMA = 5;
 const OUTLINE_GAIN = 8;
 // A blurred alpha below this value marks a pixel at or beyond the silhouette's edge.
 const EDGE_ALPHA = 200;
+// Translucent areas, such as bubbles, belong to the silhouette and get no backing.
+const MIN_VISIBLE_ALPHA = 40;
 const PALE_CHANNEL_VALUE = 208;
 const MAX_PALE_EDGE_RATIO = 0.25;
 
@@ -25,16 +27,24 @@ const getPaleEdgeRatio = (pixels, blurredAlpha) => {
       paleCount += isPalePixel(pixels, offset) ? 1 : 0;
     }
   });
-  return paleCount / edgeCount;
+  return edgeCount > 0 ? paleCount / edgeCount : 0;
 };
 
 /** Returns the square RGBA `image`, outlined if its edge is too pale for a white card. */
 const outlinePaleImage = async (image, size) => {
   const dimensions = {width: size, height: size};
   const raw = {...dimensions, channels: CHANNEL_COUNT};
+  const rawAlpha = {...dimensions, channels: 1};
   const pixels = await image.raw().toBuffer();
-  const blurredAlpha = await sharp(pixels, {raw})
+  const alphaChannel = await sharp(pixels, {raw})
     .extractChannel('alpha')
+    .raw()
+    .toBuffer();
+  const silhouette = alphaChannel.map(alpha =>
+    alpha > MIN_VISIBLE_ALPHA ? 255 : 0,
+  );
+  const blurredAlpha = await sharp(silhouette, {raw: rawAlpha})
+    .extractChannel(0)
     .blur(BLUR_SIGMA)
     .raw()
     .toBuffer();
@@ -47,7 +57,7 @@ const outlinePaleImage = async (image, size) => {
   const outline = await sharp({
     create: {...dimensions, channels: 3, background: OUTLINE_COLOR},
   })
-    .joinChannel(outlineAlpha, {raw: {...dimensions, channels: 1}})
+    .joinChannel(outlineAlpha, {raw: rawAlpha})
     .raw()
     .toBuffer();
   return sharp(outline, {raw}).composite([{input: pixels, raw}]);

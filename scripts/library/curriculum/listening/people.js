@@ -29,7 +29,7 @@ module.exports = [
       id: 'listening-feelings',
       name: 'Find the feeling',
       level: 2,
-      conceptIds: 'happy sad angry surprised sick',
+      conceptIds: 'happy sad angry surprised cold',
     },
     {
       id: 'listening-more-feelings',

@@ -118,9 +118,9 @@ const answeringSkills = [
     name: 'Compare two numbers',
     level: 3,
     description:
-      'Build each number with blocks or find it on a number line, then fade that help. Teach “more” before “less.” Pointing to the number counts.',
+      'Build each number with blocks or find it on a number line, then fade that help. Explain that “greater” means “more,” and teach it before “less.” Pointing to the number counts.',
     cards: [
-      ...createNumeralComparisonCards('more', Math.max, [
+      ...createNumeralComparisonCards('greater', Math.max, [
         [1, 5],
         [8, 2],
         [3, 7],

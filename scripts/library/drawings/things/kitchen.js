@@ -161,18 +161,15 @@ module.exports = {
     ],
   },
   pitcher: {
-    variants: [orange, sky],
-    draw: ({main, light}) => [
-      drawLine('M84 32c34-4 34 50 4 54', steel.main, 8),
+    variants: [coral, sky],
+    draw: ({main, dark, light}) => [
+      drawLine('M84 32c34-4 34 50 4 54', dark, 8),
       drawPath(
         'M18 16h66c-4 24 10 44 10 76q0 24-22 24H50q-22 0-22-24c0-26 12-46 6-60Z',
-        enamel.main,
-        steel.dark,
-      ),
-      drawPath(
-        'M38 50h45c3 13 7 26 7 42q0 20-18 20H50q-18 0-18-20c0-16 5-29 6-42Z',
         main,
+        dark,
       ),
+      drawEllipse(51, 16, 33, 4, dark),
       drawLine('M44 62q-5 18-4 34', light, 4),
     ],
   },
