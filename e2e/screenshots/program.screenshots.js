@@ -9,8 +9,8 @@ const {
   searchLibrary,
   setCardStatus,
 } = require('../steps/program');
-const {seedHistory} = require('../steps/seed');
-const {expect, signIn, test} = require('../support');
+const {signInToDemo} = require('../steps/sync');
+const {expect, test} = require('../support');
 const {captureScreen} = require('./capture');
 
 test('Program and Skill Detail', async ({page, email}) => {
@@ -79,8 +79,7 @@ test('Skill Form and a pasted list', async ({page, email}) => {
 });
 
 test('A program in use, and Credits', async ({page, email}) => {
-  await seedHistory(email);
-  await signIn(page, email);
+  await signInToDemo(page, email);
   await openChild(page, 'Maya');
   await expect(page.getByText('Needs attention')).toBeVisible();
   await captureScreen(page, 'program-in-use');

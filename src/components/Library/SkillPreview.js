@@ -6,6 +6,7 @@ import {ScrollView, View} from 'react-native';
 import {Button} from '~/common/Button/Button';
 import {CardPreviewList} from '~/common/CardPreviewList/CardPreviewList';
 import {BottomSheet} from '~/common/Overlay/BottomSheet';
+import {TeachingNotes} from '~/common/TeachingNotes/TeachingNotes';
 import {Heading, Text} from '~/common/Text/Text';
 import {useChild} from '~/hooks/useChild';
 import {useCommand} from '~/hooks/useCommand';
@@ -28,8 +29,10 @@ const formatFacts = ({domain, level, cards}) => {
 
 const PreviewBody = ({skill}) => (
   <>
-    <Text variant="caption">{formatFacts(skill)}</Text>
-    <Text style={styles.description}>{skill.description}</Text>
+    <Text variant="caption" style={styles.facts}>
+      {formatFacts(skill)}
+    </Text>
+    <TeachingNotes text={skill.description} />
     <CardPreviewList cards={skill.cards} />
   </>
 );
@@ -75,7 +78,7 @@ const PreviewAction = ({skill, copyId, style, onDone}) => {
 
 export const PreviewPane = ({skill, copyId}) => (
   <View style={styles.pane}>
-    <ScrollView tabIndex={0} contentContainerStyle={styles.paneContent}>
+    <ScrollView contentContainerStyle={styles.paneContent}>
       <Heading>{skill.name}</Heading>
       <PreviewBody skill={skill} />
     </ScrollView>
@@ -95,7 +98,7 @@ export const PreviewSheet = ({skill, copyId, onClose}) => (
         onDone={onClose}
       />
     }>
-    <View tabIndex={0}>
+    <View>
       <PreviewBody skill={skill} />
     </View>
   </BottomSheet>

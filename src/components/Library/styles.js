@@ -60,5 +60,5 @@ export const styles = StyleSheet.create({
   paneContent: {padding: PANE_PADDING, paddingBottom: spacing.sm},
   paneAction: {margin: PANE_PADDING, marginTop: spacing.md},
   sheetAction: {flexGrow: 1},
-  description: {marginTop: spacing.sm, marginBottom: spacing.md},
+  facts: {marginBottom: spacing.md},
 });

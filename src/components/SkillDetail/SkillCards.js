@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {ChipGroup} from '~/common/Chip/ChipGroup';
 import {CardFan} from '~/common/EmptyState/CardFan';
 import {EmptyState} from '~/common/EmptyState/EmptyState';
+import {TeachingNotes} from '~/common/TeachingNotes/TeachingNotes';
 import {t} from '~/localization';
 import {STATUSES} from '~/services/constants';
 import {countCardsByStatus} from '~/services/program';
@@ -12,7 +13,6 @@ import {CardList} from './CardList';
 import {CardMenu} from './CardMenu';
 import {AddCardButtons} from './SkillActions';
 import {styles, TILE_PADDING} from './styles';
-import {TeachingNotes} from './TeachingNotes';
 import {useCardItems} from './useCardItems';
 
 const createFilterOption = (value, label, count) => ({

@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
 
 import {tileStyle} from '~/common/Tile/Tile';
-import {colors, radii, sizes, spacing} from '~/theme';
+import {colors, sizes, spacing} from '~/theme';
 
 export const TILE_PADDING = spacing.lg;
 
@@ -33,19 +33,6 @@ export const styles = StyleSheet.create({
   },
   filter: {paddingVertical: spacing.md},
   list: {paddingHorizontal: TILE_PADDING},
-  notes: {
-    marginBottom: spacing.md,
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.control,
-    backgroundColor: colors.background,
-  },
-  notesToggle: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
-  notesText: {marginBottom: spacing.md},
   row: {
     ...divider,
     flexDirection: 'row',

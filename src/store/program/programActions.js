@@ -9,9 +9,6 @@ export const saveSkill = createCommand('program/saveSkill');
 /** Payload: the skill's id. */
 export const archiveSkill = createCommand('program/archiveSkill');
 
-/** Payload: {id, skillId, ...fields}. Appends the card or replaces the given fields. Can reject with CardLimitError. */
-export const saveCard = createCommand('program/saveCard');
-
 /** Payload: {skillId, cards}, each card with at least `sdText`. Can reject with CardLimitError. */
 export const addCards = createCommand('program/addCards');
 

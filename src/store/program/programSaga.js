@@ -1,6 +1,6 @@
 import {takeTransaction} from '~/store/persistence/persistenceSaga';
 
-import {appendCards, storeCard, storeCardOrder} from './cardOperations';
+import {appendCards, storeCardOrder} from './cardOperations';
 import * as commands from './programActions';
 import {copyLibrarySkills, storeSkill} from './skillOperations';
 import {
@@ -19,7 +19,6 @@ export function* programSaga() {
   yield takeTransaction(commands.addLibrarySkills, copyLibrarySkills);
   yield takeTransaction(commands.saveSkill, storeSkill);
   yield takeTransaction(commands.archiveSkill, createArchiveOperation('skill'));
-  yield takeTransaction(commands.saveCard, storeCard);
   yield takeTransaction(commands.addCards, appendCards);
   yield takeTransaction(commands.archiveCard, createArchiveOperation('card'));
   yield takeTransaction(commands.moveCard, storeCardOrder);

@@ -1,4 +1,5 @@
 import {getLibrarySkill, getStarterPrograms} from '~/services/library';
+import {saveCardWithImages} from '~/store/media/mediaSlice';
 import {selectProgram, selectRecord} from '~/store/records/recordsSelectors';
 import {createCardSessions} from '~testing/createCardSessions';
 import {createCard, createChild, createSkill} from '~testing/factories';
@@ -73,7 +74,7 @@ describe('library skills', () => {
     await dispatch(addSkills(FARM_ANIMALS));
     const [copy] = getProgram();
     await dispatch(
-      commands.saveCard({id: copy.cards[0].id, targetResponse: 'Moo'}),
+      saveCardWithImages({id: copy.cards[0].id, targetResponse: 'Moo'}),
     );
     await dispatch(commands.archiveSkill(copy.skill.id));
 
@@ -108,7 +109,7 @@ describe('cards', () => {
     const {id} = createCard();
 
     await dispatch(
-      commands.saveCard({
+      saveCardWithImages({
         id,
         skillId: skill.id,
         sdText: 'Say it',
@@ -124,7 +125,7 @@ describe('cards', () => {
       card: [{...cow, status: 'acquired'}],
     });
 
-    await dispatch(commands.saveCard({id: cow.id, sdText: 'Who is this?'}));
+    await dispatch(saveCardWithImages({id: cow.id, sdText: 'Who is this?'}));
 
     expect(getCard(cow.id)).toMatchObject({
       sdText: 'Who is this?',

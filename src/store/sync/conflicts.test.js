@@ -1,9 +1,6 @@
 import {deleteChild, saveChild} from '~/store/children/childrenActions';
-import {
-  archiveCard,
-  saveCard,
-  setCardStatus,
-} from '~/store/program/programActions';
+import {saveCardWithImages} from '~/store/media/mediaSlice';
+import {archiveCard, setCardStatus} from '~/store/program/programActions';
 import {undoTrial} from '~/store/session/sessionActions';
 import {createMemoryServer} from '~testing/createMemoryServer';
 import {startDevice} from '~testing/startDevice';
@@ -78,7 +75,9 @@ describe.each([
 
   it('a stale text edit keeps earned mastery, logged once', async () => {
     await acquireCard(tablet);
-    await phone.dispatch(saveCard({id: CARD.id, sdText: 'Who says moo?'}));
+    await phone.dispatch(
+      saveCardWithImages({id: CARD.id, sdText: 'Who says moo?'}),
+    );
     await syncBoth();
     const expectedCard = {status: 'acquired', sdText: 'Who says moo?'};
     expect(getCards()).toMatchObject([expectedCard, expectedCard]);
@@ -90,7 +89,9 @@ describe.each([
   it('a stale text edit does not revive an archived card', async () => {
     await tablet.dispatch(archiveCard(CARD.id));
     jest.setSystemTime(Date.now() + 1000);
-    await phone.dispatch(saveCard({id: CARD.id, sdText: 'Who says moo?'}));
+    await phone.dispatch(
+      saveCardWithImages({id: CARD.id, sdText: 'Who says moo?'}),
+    );
     await syncBoth();
     const expectedCard = {archivedAt: expect.any(String)};
     expect(getCards()).toMatchObject([expectedCard, expectedCard]);

@@ -1,7 +1,7 @@
 import times from 'lodash/times';
 
 import {deleteChild, saveChild} from '~/store/children/childrenActions';
-import {saveCard} from '~/store/program/programActions';
+import {saveCardWithImages} from '~/store/media/mediaSlice';
 import {createMemoryServer} from '~testing/createMemoryServer';
 import {createChild, createTrial} from '~testing/factories';
 import {startDevice} from '~testing/startDevice';
@@ -80,7 +80,9 @@ describe('a refused new record', () => {
 
   it('leaves the list when a later edit is accepted', async () => {
     acceptChanges();
-    await device.dispatch(saveCard({id: CARD.id, sdText: 'Who says moo?'}));
+    await device.dispatch(
+      saveCardWithImages({id: CARD.id, sdText: 'Who says moo?'}),
+    );
     await device.sync();
     expect(device.select(selectSyncErrors)).toEqual([]);
   });
@@ -96,7 +98,7 @@ describe('Discard', () => {
   it('returns a refused edit to the server’s version', async () => {
     const device = await startSynced(PROGRAM);
     refuseChanges(() => true);
-    await device.dispatch(saveCard({id: CARD.id, sdText: 'Refused'}));
+    await device.dispatch(saveCardWithImages({id: CARD.id, sdText: 'Refused'}));
     await device.sync();
     await resolveErrors(device, discardSyncErrors);
     expect(device.getRecord('card', CARD.id).sdText).toBe('What is it?');
@@ -105,13 +107,17 @@ describe('Discard', () => {
   it('brings the edit that a pull skipped for the refused one', async () => {
     const device = await startSynced(PROGRAM);
     const otherDevice = await startSynced();
-    await otherDevice.dispatch(saveCard({id: CARD.id, sdText: 'Accepted'}));
+    await otherDevice.dispatch(
+      saveCardWithImages({id: CARD.id, sdText: 'Accepted'}),
+    );
     await otherDevice.sync();
     refuseChanges(() => true);
     jest
       .spyOn(device.network, 'intercept')
       .mockImplementationOnce(async (_request, handle) => {
-        await device.dispatch(saveCard({id: CARD.id, sdText: 'Refused'}));
+        await device.dispatch(
+          saveCardWithImages({id: CARD.id, sdText: 'Refused'}),
+        );
         return handle();
       });
     await device.sync();
