@@ -10,6 +10,9 @@ from cardlark.errors import ApiError, ValidationFailedError
 from cardlark.sync.entities import ENTITIES
 from cardlark.sync.values import Id, StrictObject, Timestamp
 
+# Listing the errors of a body with a million unknown fields would take seconds.
+MAX_CONVERTED_ERROR_COUNT = 50
+
 
 class Change(TypedDict):
     """A valid change. Its times are canonical strings, so they compare in chronological order."""
@@ -94,6 +97,8 @@ def get_child_id(change: Change) -> str | None:
 
 
 def convert_validation_error(error: ValidationError, root_name: str) -> ValidationFailedError:
+    if error.error_count() > MAX_CONVERTED_ERROR_COUNT:
+        return ValidationFailedError({root_name: [f"Has {error.error_count()} invalid fields."]})
     field_errors = defaultdict(list)
     for detail in error.errors(include_url=False, include_context=False, include_input=False):
         path = ".".join(map(str, detail["loc"])).removeprefix("payload.")

@@ -67,9 +67,9 @@ class SessionPayload(StrictObject):
     utcOffsetMin: values.UtcOffset
     instructorName: Annotated[str, limit_text(0, 80)] | None
     notes: Annotated[str, limit_text(0, 4000)] | None
-    pauseIntervals: Annotated[list[values.PauseInterval], Field(max_length=1000)]
+    pauseIntervals: Annotated[list[values.PauseInterval], Field(max_length=1000, fail_fast=True)]
     deviceId: Annotated[str, limit_text(1, 100)]
-    cardIds: Annotated[list[Id], Field(min_length=1, max_length=1000)]
+    cardIds: Annotated[list[Id], Field(min_length=1, max_length=1000, fail_fast=True)]
     cardOrder: values.CardOrder
     isErrorCorrectionEnabled: bool
     schedule: values.Schedule

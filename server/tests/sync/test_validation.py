@@ -74,6 +74,18 @@ def test_field_name_with_a_lone_surrogate_is_refused(client):
     assert get_statuses(push(client, build_upsert("child", **{"\ud83d": 1}))) == [422]
 
 
+def test_many_unknown_fields_are_counted_instead_of_listed(client):
+    [result] = push(client, build_upsert("child", **{f"field{index}": 0 for index in range(51)}))
+
+    assert result["error"]["fields"] == {"change": ["Has 51 invalid fields."]}
+
+
+def test_long_list_reports_only_its_first_invalid_item(client):
+    [result] = push(client, build_upsert("session", cardIds=[0] * 1000))
+
+    assert get_refused_fields(result) == ["cardIds.0"]
+
+
 def test_item_that_is_not_an_object_gets_a_result(client):
     [result] = push(client, 5)
 
