@@ -9,7 +9,14 @@ const {
   submitWebAddress,
 } = require('../steps/pictures');
 const {clickButton} = require('../steps/program');
-const {expect, goOffline, setPermission, signIn, test} = require('../support');
+const {
+  API_URL,
+  expect,
+  goOffline,
+  setPermission,
+  signIn,
+  test,
+} = require('../support');
 const {captureScreen} = require('./capture');
 
 const PHOTO_PATH = path.join(
@@ -22,8 +29,10 @@ test('Card Form and picture picker', async ({page, email}) => {
   await captureScreen(page, 'card-form-empty');
 
   await clickButton(page, 'Library');
-  await page.getByRole('checkbox').nth(0).click();
-  await page.getByRole('checkbox').nth(1).click();
+  const lions = page.getByRole('checkbox', {name: 'Lion', exact: true});
+  await fillField(page, 'Search pictures', 'lion');
+  await lions.nth(0).click();
+  await lions.nth(1).click();
   await captureScreen(page, 'picture-library');
   await fillField(page, 'Search pictures', 'xyzzy');
   await expect(page.getByText('No pictures match')).toBeVisible();
@@ -43,13 +52,16 @@ test('Card Form and picture picker', async ({page, email}) => {
   await page.getByRole('link', {name: 'Open Settings'}).hover();
   await captureScreen(page, 'card-form-camera-denied');
 
-  await fillField(page, 'Custom text color', '#ffe88a');
+  await fillField(page, 'Custom text color', '#d9701a');
   await page.getByRole('button', {name: 'Use a readable color'}).hover();
   await captureScreen(page, 'card-form-low-contrast');
 
   await goOffline(page);
   await clickButton(page, 'Web address');
-  await submitWebAddress(page, 'https://pictures.test/lion.jpg');
+  await submitWebAddress(
+    page,
+    `http://127.0.0.1:${new URL(API_URL).port}/lion.jpg`,
+  );
   await expect(page.getByText('You’re offline')).toBeVisible();
   await captureScreen(page, 'picture-web-offline');
 });

@@ -18,11 +18,7 @@ const postForStoredImage = async (http, path, body, config) => {
 export const postImage = (http, filePart) => {
   const body = new FormData();
   body.append('file', filePart);
-  return postForStoredImage(http, '/media', body, {
-    // Otherwise axios sends a URL-encoded type on React Native. The transport adds the boundary.
-    headers: {'Content-Type': 'multipart/form-data'},
-    timeout: UPLOAD_TIMEOUT_MS,
-  });
+  return postForStoredImage(http, '/media', body, {timeout: UPLOAD_TIMEOUT_MS});
 };
 
 /** Has the server fetch `url`. Resolves to {storageKey, width, height}. @see {Paths['/media/from-url']} */

@@ -21,9 +21,10 @@ export const cardForm = {
   customBgColor: 'Custom background color',
   customTextColor: 'Custom text color',
   colorInvalid: 'Enter a color as #RRGGBB, such as #FFE8A3.',
-  goodContrast: 'Easy to read: the contrast is {{ratio}}:1.',
+  goodContrast: 'Easy to read: the contrast is {{ratio}} to 1.',
   lowContrastTitle: 'The text may be hard to read',
-  lowContrast: 'The contrast is {{ratio}}:1. Aim for {{minimum}}:1 or more.',
+  lowContrast:
+    'The contrast is {{ratio}} to 1. Aim for {{minimum}} to 1 or more.',
   fixContrast: 'Use a readable color',
   preview: 'Preview',
   previewHint: 'This is how the card looks in a session.',

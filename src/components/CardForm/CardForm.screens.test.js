@@ -1,0 +1,74 @@
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+
+import App from '~/App';
+import {createUpsertChange} from '~/store/persistence/entities';
+import {CARD, createMediaServer, RECORDS} from '~testing/media';
+import {seedAccount} from '~testing/seedAccount';
+import {createSignedInPlatform} from '~testing/startApp';
+
+let server;
+let platform;
+
+const pressControl = async (role, name) => {
+  const control = await screen.findByRole(role, {name});
+  // The braces keep `act` from awaiting the handler, which may never finish.
+  await act(async () => {
+    fireEvent.press(control);
+  });
+};
+
+const pressButton = name => pressControl('button', name);
+
+beforeEach(async () => {
+  server = createMediaServer();
+  platform = await createSignedInPlatform();
+  await seedAccount(platform, RECORDS);
+  render(<App platform={platform} network={server.createNetwork()} />);
+  await pressButton(/^(Open )?Maya/);
+  await pressButton(/^Farm animals/);
+  await pressButton(/^Cow/);
+  await pressButton('Edit card');
+});
+
+it('opens Settings from the explanation of denied photo access', async () => {
+  platform.permissions.request.mockResolvedValue('denied');
+  await pressButton('Photos');
+  expect(screen.getByText('Photo access is off')).toBeOnTheScreen();
+
+  await pressControl('link', 'Open Settings');
+
+  expect(platform.permissions.openSettings).toHaveBeenCalledTimes(1);
+});
+
+it('disables Save while a photo is importing', async () => {
+  platform.imageResizer.resizeToJpeg.mockReturnValue(new Promise(() => {}));
+
+  await pressButton('Camera');
+
+  expect(screen.getByRole('button', {name: 'Save'})).toBeDisabled();
+});
+
+it('keeps a picture that another device chose while the form was open', async () => {
+  const updatedAt = new Date().toISOString();
+  const imageKey = 'library:lion_noto';
+  await act(async () =>
+    server.account.push([
+      createUpsertChange('card', {...CARD, imageKey, updatedAt}),
+    ]),
+  );
+  fireEvent.changeText(screen.getByLabelText('Instruction'), 'Who roars?');
+
+  await pressButton('Save');
+
+  await waitFor(() =>
+    expect(server.account.listRecords('card')).toMatchObject([
+      {sdText: 'Who roars?', imageKey},
+    ]),
+  );
+});
