@@ -53,7 +53,7 @@ export const selectSyncStatus = state => {
     return 'offline';
   }
   const {hasSucceeded, outboxEntryCount, pullProgress} = state.sync;
-  return hasSucceeded && outboxEntryCount === 0 && !pullProgress
-    ? 'synced'
-    : 'syncing';
+  const isSending =
+    outboxEntryCount > 0 || selectPendingUploads(state).length > 0;
+  return hasSucceeded && !isSending && !pullProgress ? 'synced' : 'syncing';
 };
