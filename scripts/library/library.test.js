@@ -95,6 +95,16 @@ describe('skills', () => {
     ).toEqual([]);
   });
 
+  it('have a description of sentences, without interpolated source code', () => {
+    const invalidSkills = skills.filter(
+      ({description}) =>
+        !/^[A-Z“].*[.?!”]$/.test(description) ||
+        /undefined|=>|[[\]{}]/.test(description),
+    );
+
+    expect(map(invalidSkills, 'id')).toEqual([]);
+  });
+
   it('use the four presentations', () => {
     expect(uniq(map(skills, 'presentation')).sort()).toEqual([
       'choice',

@@ -156,7 +156,7 @@ module.exports = [
     name: 'Questions about a room',
     level: 3,
     description:
-      'Look over the whole picture together first. As a prompt, circle the part that holds the answer with your finger.',
+      'Look over the whole picture together first. As a prompt, circle the part that holds the answer with your finger. Any answer that is true of the picture counts, such as “a shirt and socks” for “clothes.”',
     cards: parseCards(`
   stove | What is on the stove? | A pot | room_kitchen
   dresser | What is on the dresser? | A lamp | room_bedroom

@@ -37,7 +37,7 @@ module.exports = [
     table: `
       elephant | Which one has a trunk?
       giraffe | Which one has a very long neck?
-      zebra | Which one has black and white stripes?
+      zebra | Which one has stripes and four legs?
       turtle | Which one has a shell?
       bird | Which one has feathers?
       fish | Which one has fins?
@@ -69,7 +69,7 @@ module.exports = [
       ice_cream | Which one is frozen and melts?
       lemon | Which one is very sour?
       egg | Which one has a shell and a yolk?
-      carrot | Which one is orange and crunchy?
+      carrot | Which one is long, orange and leafy on top?
       pizza | Which one has a crust, sauce and cheese?
       grapes | Which ones are small, purple and juicy?
       soup | Which one is hot and eaten with a spoon?
@@ -100,7 +100,7 @@ module.exports = [
       cactus | Which one is green and prickly?
       rainbow | Which one is a curve of many colors?
       snowman | Which one melts on a warm day?
-      rock | Which one is small, hard and gray?
+      rock | Which one is a hard, gray lump?
       sun | Which one shines and makes the day warm?
       nest | Which one is made of twigs and holds eggs?
       volcano | Which one has lava?

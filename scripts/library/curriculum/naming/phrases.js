@@ -6,7 +6,7 @@ const NAMING_DEFAULTS = {domain: 'Naming', presentation: 'picture'};
 
 const createPhotoSkill = createSkillFactory({
   ...NAMING_DEFAULTS,
-  method: `${(NAMING_METHOD, getNamingResponse)} Photos show whether a word learned from drawings carries over to the real animal.`,
+  method: `${NAMING_METHOD} Photos show whether a word learned from drawings carries over to the real animal.`,
   getSdText: (word, conceptId) =>
     isPlural(conceptId) ? 'What animals are these?' : 'What animal is this?',
   getTargetResponse: getNamingResponse,
@@ -16,7 +16,7 @@ const createPhotoSkill = createSkillFactory({
 const createSentenceSkill = ({note, table, ...skill}) => ({
   ...skill,
   ...NAMING_DEFAULTS,
-  description: `${(NAMING_METHOD, getNamingResponse)} ${note}`,
+  description: `${NAMING_METHOD} ${note}`,
   cards: parseConceptCards(table),
 });
 
