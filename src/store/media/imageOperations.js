@@ -1,3 +1,4 @@
+import {differenceInDays} from 'date-fns/differenceInDays';
 import difference from 'lodash/difference';
 import partition from 'lodash/partition';
 import union from 'lodash/union';
@@ -10,6 +11,9 @@ export const UNVERIFIED_IMAGE_IDS_KEY = 'unverifiedImageIds';
 
 /** A removal writes two keys, and a transaction at most 500. */
 const MAX_REMOVALS_PER_TRANSACTION = 200;
+
+/** An offline device's later edit of the same card or child wins, and brings a replaced picture back. */
+const REPLACED_IMAGE_RETENTION_DAYS = 30;
 
 const IMAGE_KEY_GETTERS = {
   card: getCardImageKeys,
@@ -58,7 +62,7 @@ const removeUnreferencedImages = async (transaction, imageKeys) => {
 
 /**
  * Stores a card or child with `storeOwner(transaction, fields)`, saves the record of each of `drafts` that it now
- * references, and removes the images that it no longer references. Returns the stored card or child.
+ * references, and starts the retention of those it dropped. Returns the stored card or child.
  */
 export const storeImageOwner = async (
   transaction,
@@ -73,8 +77,13 @@ export const storeImageOwner = async (
       await saveImage(transaction, {...drafts[imageKey].image, childId});
     }
   }
-  if (previousOwner) {
-    await removeUnreferencedImages(transaction, getImageKeys(previousOwner));
+  const droppedImages = difference(
+    previousOwner ? getImageKeys(previousOwner) : [],
+    getImageKeys(owner),
+  ).flatMap(imageKey => transaction.getRecord('image', imageKey) ?? []);
+  for (const image of droppedImages) {
+    // Saving sets `updatedAt`, from which the retention counts.
+    await transaction.save('image', image);
   }
   return owner;
 };
@@ -87,6 +96,20 @@ export const removeArchivedImages = transaction => {
     archivedCards.flatMap(IMAGE_KEY_GETTERS.card),
   );
 };
+
+/** Removes the unreferenced images whose retention has ended. Call it only after a complete pull. */
+export const removeExpiredImages = transaction =>
+  removeUnreferencedImages(
+    transaction,
+    transaction
+      .listRecords('image')
+      .filter(
+        ({updatedAt}) =>
+          differenceInDays(Date.now(), updatedAt) >=
+          REPLACED_IMAGE_RETENTION_DAYS,
+      )
+      .map(image => image.id),
+  );
 
 /** Stores the `storageKey` of an upload, unless the image was deleted meanwhile. */
 export const storeUploadResult = async (transaction, {id, storageKey}) => {

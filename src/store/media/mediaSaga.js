@@ -5,6 +5,7 @@ import {
   call,
   delay,
   fork,
+  take,
   takeEvery,
 } from 'redux-saga/effects';
 
@@ -15,7 +16,7 @@ import {getBackoffDelayMs} from '~/utils/backoff';
 
 import {cleanupSaga} from './cleanupSaga';
 import {indexFiles} from './imageFiles';
-import {markAllImagesUnverified} from './imageOperations';
+import {markAllImagesUnverified, removeExpiredImages} from './imageOperations';
 import {importSaga} from './importSaga';
 import {saveCardWithImages} from './mediaSlice';
 import {takeImageOwnerTransaction} from './takeImageOwnerTransaction';
@@ -35,10 +36,16 @@ function* verifyImagesAfterRestore() {
   yield call(retryUntilSuccess, runTransaction, markAllImagesUnverified);
 }
 
+function* removeExpiredImagesOnce() {
+  yield take(syncSucceeded.type);
+  yield call(retryUntilSuccess, runTransaction, removeExpiredImages);
+}
+
 export function* mediaSaga() {
   yield takeImageOwnerTransaction(saveCardWithImages, 'card', storeCard);
   yield fork(importSaga);
   yield fork(cleanupSaga);
+  yield fork(removeExpiredImagesOnce);
   yield takeEvery(epochChanged.type, verifyImagesAfterRestore);
   // A successful sync proves the connection. The channels also keep one that ends before the files are indexed.
   const triggerChannels = yield all(
