@@ -1,3 +1,4 @@
+const axios = require('axios');
 const {createConnectMiddleware} = require('metro');
 
 const {DEVELOPMENT_PORTS} = require('../ports');
@@ -16,9 +17,9 @@ const serveDevelopmentPreview = async () => {
   });
   console.log(`Browser preview: ${url}`);
 
-  // Starts the slow first build before a browser requests it.
-  const response = await fetch(url + BUNDLE_PATH, {method: 'HEAD'});
-  if (response.ok) {
+  // Starts the slow first build before a browser requests it. It can outlast the header timeout of `fetch`.
+  const response = await axios.head(url + BUNDLE_PATH, {validateStatus: null});
+  if (response.status === 200) {
     console.log(`The preview is ready at ${url}`);
   }
 };

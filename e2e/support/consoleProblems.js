@@ -7,6 +7,9 @@ const EXPECTED_REQUEST_FAILURE =
 // React Navigation passes this prop, which only the web renderer deprecates.
 const RENDERER_DEPRECATION = /^props\.pointerEvents is deprecated/;
 
+// Playwright's socket proxy can relay a frame just after `goOffline` or a navigation closed that socket.
+const CLOSED_PROXY_SOCKET = /^WebSocket is already in CLOSING or CLOSED state/;
+
 const isProblem = message => {
   const isExpectedRequestFailure =
     message.location().url.startsWith(API_URL) &&
@@ -14,7 +17,9 @@ const isProblem = message => {
   return (
     ['error', 'warning'].includes(message.type()) &&
     !isExpectedRequestFailure &&
-    !RENDERER_DEPRECATION.test(message.text())
+    ![RENDERER_DEPRECATION, CLOSED_PROXY_SOCKET].some(pattern =>
+      pattern.test(message.text()),
+    )
   );
 };
 
