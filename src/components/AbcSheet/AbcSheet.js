@@ -20,7 +20,6 @@ import {QuickFillField} from './QuickFillField';
 import {styles} from './styles';
 import {getTimerSec, useDurationTimer} from './useDurationTimer';
 
-const MAX_WIDTH = 780;
 const resolver = zodResolver(abcSchema);
 
 const INTENSITY_OPTIONS = [1, 2, 3].map(level => ({
@@ -69,7 +68,6 @@ export const AbcSheet = ({
   return (
     <BottomSheet
       title={t('abc.title')}
-      maxWidth={MAX_WIDTH}
       headerAction={<ManageListsButton initialList="behavior" />}
       footer={
         <>
