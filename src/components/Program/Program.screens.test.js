@@ -102,3 +102,15 @@ it('adds a pasted list of cards', async () => {
 
   expect(await screen.findByText('All 3')).toBeOnTheScreen();
 });
+
+it('shows the rest of a long skill on request', async () => {
+  const cards = Array.from({length: 32}, (_card, sortOrder) =>
+    createSiblingCard({targetResponse: `Word ${sortOrder + 1}`, sortOrder}),
+  );
+  await openProgram({...PROGRAM, card: cards});
+  await pressButton('Farm animals');
+
+  await pressButton('Show 2 more');
+
+  expect(screen.getByText('Word 32')).toBeOnTheScreen();
+});

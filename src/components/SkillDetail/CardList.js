@@ -1,12 +1,17 @@
-import {useCallback, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import Animated, {useAnimatedRef} from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
+import {Button} from '~/common/Button/Button';
 import {useCommand} from '~/hooks/useCommand';
+import {t} from '~/localization';
 import {moveCard} from '~/store/program/programActions';
 
 import {CardRow} from './CardRow';
 import {styles} from './styles';
+
+// The sortable grid is not virtualized, so a long skill is shown a page at a time.
+const PAGE_SIZE = 30;
 
 const getItemKey = ({card}) => card.id;
 
@@ -15,6 +20,12 @@ export const CardList = ({items, isSortable, header, onOpen}) => {
   const scrollRef = useAnimatedRef();
   const [storeMove] = useCommand(moveCard);
   const [failedMoveCount, setFailedMoveCount] = useState(0);
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const visibleItems = useMemo(
+    () => items.slice(0, visibleCount),
+    [items, visibleCount],
+  );
+  const hiddenCount = items.length - visibleItems.length;
 
   const renderItem = useCallback(
     ({item}) => <CardRow {...item} hasHandle={isSortable} onOpen={onOpen} />,
@@ -34,7 +45,7 @@ export const CardList = ({items, isSortable, header, onOpen}) => {
         // The grid keeps the dropped order, so a failed save remounts it in the stored one.
         key={`${isSortable}/${failedMoveCount}`}
         customHandle
-        data={items}
+        data={visibleItems}
         keyExtractor={getItemKey}
         renderItem={renderItem}
         sortEnabled={isSortable}
@@ -47,6 +58,16 @@ export const CardList = ({items, isSortable, header, onOpen}) => {
         overDrag="vertical"
         onDragEnd={saveDrop}
       />
+      {hiddenCount > 0 && (
+        <Button
+          variant="link"
+          label={t('skillDetail.showMore', {
+            count: Math.min(hiddenCount, PAGE_SIZE),
+          })}
+          style={styles.showMore}
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
     </Animated.ScrollView>
   );
 };

@@ -33,6 +33,7 @@ export const styles = StyleSheet.create({
   },
   filter: {paddingVertical: spacing.md},
   list: {paddingHorizontal: TILE_PADDING},
+  showMore: {marginBottom: spacing.sm},
   row: {
     ...divider,
     flexDirection: 'row',

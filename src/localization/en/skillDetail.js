@@ -7,6 +7,7 @@ export const skillDetail = {
   teachingNotes: 'How to teach it',
   filter: 'Filter by status',
   filterOption: '{{label}} {{count}}',
+  showMore: 'Show {{count}} more',
   needsReview: 'Needs review',
   emptyTitle: 'No cards yet',
   emptyMessage: 'Make one with a picture, or paste a list to add many at once.',
