@@ -6,7 +6,7 @@ from datetime import UTC, datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import delete, or_, select
+from sqlalchemy import bindparam, delete, or_, select
 
 from cardlark.auth.models import Account
 from cardlark.database import db
@@ -22,6 +22,8 @@ from cardlark.sync.revisions import lock_account
 from cardlark.sync.tables import RECORD_TABLES, TOMBSTONE_TABLE
 
 RecordKey = tuple[str, str]
+
+_SELECT_CHILD_IDS = select(Child.id).filter_by(account_id=bindparam("account_id"))
 
 
 def push_changes(account_id: UUID, items: list[Any]) -> dict[str, Any]:
@@ -63,8 +65,8 @@ class _Batch:
         self._stored_tombstones = {_get_key(tombstone): tombstone for tombstone in tombstones}
         self._deleted_keys = {_get_key(change) for change in [*tombstones, *self._deletions]}
 
-        stored_child_ids = db.session.scalars(
-            select(Child.id).filter_by(account_id=locked_account.id)
+        stored_child_ids = db.session.connection().scalars(
+            _SELECT_CHILD_IDS, {"account_id": locked_account.id}
         )
         known_child_ids = {*map(str, stored_child_ids), *_get_ids(changes + tombstones, "child")}
         self._unknown_child_ids = child_ids - known_child_ids
