@@ -8,7 +8,7 @@ import {
 } from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 
-import {ToastHost} from '~/common/Toast/ToastHost';
+import {ToastProvider} from '~/common/Toast/ToastProvider';
 import {CrashScreen} from '~/components/Startup/CrashScreen';
 import {PlatformContext} from '~/hooks/usePlatform';
 import {serverNetwork} from '~/http/network';
@@ -33,12 +33,13 @@ const App = ({platform, network = serverNetwork}) => (
   <GestureHandlerRootView style={styles.root}>
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <PlatformContext value={platform}>
-        <ErrorBoundary FallbackComponent={CrashScreen}>
-          <StoreProvider platform={platform} network={network}>
-            <RootNavigator />
-          </StoreProvider>
-        </ErrorBoundary>
-        <ToastHost />
+        <ToastProvider>
+          <ErrorBoundary FallbackComponent={CrashScreen}>
+            <StoreProvider platform={platform} network={network}>
+              <RootNavigator />
+            </StoreProvider>
+          </ErrorBoundary>
+        </ToastProvider>
       </PlatformContext>
     </SafeAreaProvider>
   </GestureHandlerRootView>

@@ -14,7 +14,10 @@ export const SCORE_LOCK_MS = 250;
 /** Presses the last control with `role` and `name`, which is the one in the topmost sheet or dialog. */
 export const pressControl = async (role, name) => {
   const controls = await screen.findAllByRole(role, {name});
-  await act(async () => fireEvent.press(controls.at(-1)));
+  // The braces keep `act` from awaiting the handler, which may never finish.
+  await act(async () => {
+    fireEvent.press(controls.at(-1));
+  });
 };
 
 export const pressButton = name => pressControl('button', name);

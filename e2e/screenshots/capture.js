@@ -18,11 +18,7 @@ const waitForAssets = page =>
 const listViolations = async page => {
   await page.evaluate(axe.source);
   const {violations} = await page.evaluate(() =>
-    // react-native-web removes the role of a dialog while another one covers it.
-    window.axe.run(
-      {exclude: '[aria-modal]:not([role])'},
-      {resultTypes: ['violations']},
-    ),
+    window.axe.run({resultTypes: ['violations']}),
   );
   return violations
     .filter(violation => BLOCKING_IMPACTS.includes(violation.impact))

@@ -1,8 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
 
-import {ConfirmDialog} from '~/common/Overlay/ConfirmDialog';
-import {useCommand} from '~/hooks/useCommand';
+import {CommandDialog} from '~/common/Overlay/CommandDialog';
 import {t} from '~/localization';
 import {showToast} from '~/utils/toast';
 
@@ -18,14 +17,10 @@ export const DeleteButton = ({
   successMessage,
 }) => {
   const [isConfirming, setIsConfirming] = useState(false);
-  const [deleteRecord, isDeleting] = useCommand(command);
 
-  const confirmDeletion = async () => {
-    const {isSuccess} = await deleteRecord(recordId);
-    if (isSuccess) {
-      setIsConfirming(false);
-      showToast(successMessage);
-    }
+  const finishDeletion = () => {
+    setIsConfirming(false);
+    showToast(successMessage);
   };
 
   return (
@@ -37,13 +32,14 @@ export const DeleteButton = ({
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <ConfirmDialog
+        <CommandDialog
           isDestructive
           title={title}
           message={message}
           confirmLabel={t('common.delete')}
-          isLoading={isDeleting}
-          onConfirm={confirmDeletion}
+          command={command}
+          payload={recordId}
+          onSuccess={finishDeletion}
           onCancel={() => setIsConfirming(false)}
         />
       )}

@@ -7,32 +7,32 @@ import {colors} from '~/theme';
 
 import {Dialog} from './Dialog';
 
-export const ConfirmButtons = ({
+export const ConfirmDialog = ({
+  title,
+  message,
   confirmLabel,
   cancelLabel = t('common.cancel'),
   isDestructive = false,
   isLoading = false,
   onConfirm,
   onCancel,
+  children,
 }) => (
-  <>
-    <Button label={cancelLabel} style={styles.button} onPress={onCancel} />
-    <Button
-      variant={isDestructive ? 'danger' : 'primary'}
-      label={confirmLabel}
-      isLoading={isLoading}
-      style={styles.button}
-      onPress={onConfirm}
-    />
-  </>
-);
-
-/** Other props go to ConfirmButtons. */
-export const ConfirmDialog = ({title, message, children, ...buttonProps}) => (
   <Dialog
     title={title}
-    onClose={buttonProps.onCancel}
-    footer={<ConfirmButtons {...buttonProps} />}>
+    onClose={onCancel}
+    footer={
+      <>
+        <Button label={cancelLabel} style={styles.button} onPress={onCancel} />
+        <Button
+          variant={isDestructive ? 'danger' : 'primary'}
+          label={confirmLabel}
+          isLoading={isLoading}
+          style={styles.button}
+          onPress={onConfirm}
+        />
+      </>
+    }>
     <Text color={colors.textSecondary}>{message}</Text>
     {children}
   </Dialog>

@@ -1,45 +1,70 @@
-import {KeyboardAvoidingView, Modal, Pressable, StyleSheet} from 'react-native';
+import omit from 'lodash/omit';
+import {
+  createContext,
+  useContext,
+  useId,
+  useLayoutEffect,
+  useState,
+} from 'react';
+import {Keyboard, Modal} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 
-import {ToastHost} from '~/common/Toast/ToastHost';
-import {colors} from '~/theme';
+import {ModalToastHost} from '~/common/Toast/ToastProvider';
+
+import {Layer} from './Layer';
 
 const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
 
-/**
- * The modal and scrim under dialogs and sheets, shown while mounted. Android's back button and a tap
- * on the scrim call `onClose`. iOS presents one modal at a time: nest a second Overlay inside the first, never beside it.
- */
-export const Overlay = ({label, onClose, style, children}) => (
-  <Modal
-    transparent
-    statusBarTranslucent
-    navigationBarTranslucent
-    aria-label={label}
-    animationType={useReducedMotion() ? 'none' : 'fade'}
-    supportedOrientations={ORIENTATIONS}
-    onRequestClose={onClose}>
-    <Pressable
-      accessible={false}
-      tabIndex={-1}
-      style={styles.scrim}
-      onPress={onClose}
-    />
-    <KeyboardAvoidingView behavior="padding" style={[styles.content, style]}>
-      {children}
-    </KeyboardAvoidingView>
-    <ToastHost />
-  </Modal>
-);
+const NestedLayersContext = createContext(null);
 
-const styles = StyleSheet.create({
-  scrim: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: 0,
-    left: 0,
-    backgroundColor: colors.scrim,
-  },
-  content: {flex: 1, alignItems: 'center', pointerEvents: 'box-none'},
-});
+const RootOverlay = rootLayer => {
+  const [nestedLayersById, setNestedLayers] = useState({});
+  const layers = Object.entries({root: rootLayer, ...nestedLayersById});
+  const [topId, topLayer] = layers.at(-1);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={topLayer.label}
+      animationType={useReducedMotion() ? 'none' : 'fade'}
+      supportedOrientations={ORIENTATIONS}
+      onRequestClose={topLayer.onClose}>
+      <NestedLayersContext value={setNestedLayers}>
+        {layers.map(([id, layer]) => (
+          <Layer key={id} isCovered={id !== topId} {...layer} />
+        ))}
+      </NestedLayersContext>
+      <ModalToastHost />
+    </Modal>
+  );
+};
+
+const NestedOverlay = layer => {
+  const setNestedLayers = useContext(NestedLayersContext);
+  const id = useId();
+
+  useLayoutEffect(() => {
+    setNestedLayers(layers => ({...layers, [id]: layer}));
+  }, [id, layer, setNestedLayers]);
+
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    return () => setNestedLayers(layers => omit(layers, id));
+  }, [id, setNestedLayers]);
+
+  return null;
+};
+
+/**
+ * The modal under dialogs and sheets, shown while mounted. Takes `label` and Layer's props, and Android's back
+ * button calls `onClose`. Render a second Overlay inside the first, never beside it. It then becomes a layer of the
+ * same native modal, since iOS leaves a modal on screen when it unmounts together with one that it presents.
+ */
+export const Overlay = props =>
+  useContext(NestedLayersContext) ? (
+    <NestedOverlay {...props} />
+  ) : (
+    <RootOverlay {...props} />
+  );

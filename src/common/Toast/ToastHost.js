@@ -10,7 +10,7 @@ import {colors, radii, spacing} from '~/theme';
 const ToastMessage = ({icon: Icon, backgroundColor, message}) => (
   <View
     role="alert"
-    aria-live="assertive"
+
     style={[styles.toast, {backgroundColor}]}>
     <Icon size={20} color={colors.textInverse} />
     <Text variant="label" color={colors.textInverse} style={styles.message}>
@@ -38,7 +38,6 @@ const TOAST_CONFIG = {
     ),
 };
 
-/** Shows toasts. A native modal covers the root's host, so each modal has its own; the last one mounted is used. */
 export const ToastHost = () => {
   const insets = useSafeAreaInsets();
   return <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.md} />;

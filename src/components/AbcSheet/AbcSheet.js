@@ -1,15 +1,13 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {View} from 'react-native';
 
 import {Button} from '~/common/Button/Button';
 import {ChipField} from '~/common/Field/ChipField';
 import {BottomSheet} from '~/common/Overlay/BottomSheet';
-import {DiscardDialog} from '~/common/Overlay/DiscardDialog';
+import {useDiscardGuard} from '~/common/Overlay/useDiscardGuard';
 import {Text} from '~/common/Text/Text';
 import {ManageListsButton} from '~/components/QuickFill/ManageListsButton';
-import {useDeferredSignOut} from '~/hooks/useDeferredSignOut';
 import {t} from '~/localization';
 import {ABC_LISTS} from '~/services/quickFill';
 import {showErrorToast} from '~/utils/toast';
@@ -48,9 +46,8 @@ export const AbcSheet = ({
   const {control} = form;
   const {isDirty, isSubmitting} = form.formState;
   const timer = useDurationTimer(form, !initialValues);
-  const [isDiscarding, setIsDiscarding] = useState(false);
 
-  useDeferredSignOut();
+  const {requestClose, discardDialog} = useDiscardGuard(isDirty, onClose);
 
   const submitForm = form.handleSubmit(
     async values => {
@@ -81,7 +78,7 @@ export const AbcSheet = ({
           />
         </>
       }
-      onClose={() => (isDirty ? setIsDiscarding(true) : onClose())}>
+      onClose={requestClose}>
       {ABC_LISTS.map(list => (
         <QuickFillField key={list} control={control} list={list} />
       ))}
@@ -97,12 +94,7 @@ export const AbcSheet = ({
         </View>
         <DurationField control={control} timer={timer} />
       </View>
-      {isDiscarding && (
-        <DiscardDialog
-          onDiscard={onClose}
-          onCancel={() => setIsDiscarding(false)}
-        />
-      )}
+      {discardDialog}
       {children}
     </BottomSheet>
   );

@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {Modal} from 'react-native';
 
 import {
   advanceTime,
@@ -70,6 +71,23 @@ it('asks before discarding a choice', async () => {
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
+describe('while it asks before discarding', () => {
+  beforeEach(async () => {
+    await openSheet();
+    await pressControl('radio', 'Crying');
+    await pressButton('Close');
+  });
+
+  it('presents one native modal', () => {
+    expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+  });
+
+  it('returns to the sheet on Android’s back button', () => {
+    fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+    expect(screen.getByRole('radio', {name: 'Crying'})).toBeChecked();
+  });
+});
+
 it('stops the session’s clock while it is open', async () => {
   await renderSession();
   await pressButton('Behavior');
@@ -89,7 +107,7 @@ describe('Manage lists', () => {
 
   it('adds a chip to the open sheet', async () => {
     await addItem('Biting');
-    fireEvent.press(screen.getAllByRole('button', {name: 'Close'})[0]);
+    await pressButton('Close');
     expect(screen.getByRole('radio', {name: 'Biting'})).toBeOnTheScreen();
   });
 

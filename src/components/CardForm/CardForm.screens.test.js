@@ -9,28 +9,19 @@ import {
 import App from '~/App';
 import {createUpsertChange} from '~/store/persistence/entities';
 import {CARD, createMediaServer, RECORDS} from '~testing/media';
+import {pressButton, pressControl} from '~testing/renderSession';
 import {seedAccount} from '~testing/seedAccount';
 import {createSignedInPlatform} from '~testing/startApp';
 
 let server;
 let platform;
 
-const pressControl = async (role, name) => {
-  const control = await screen.findByRole(role, {name});
-  // The braces keep `act` from awaiting the handler, which may never finish.
-  await act(async () => {
-    fireEvent.press(control);
-  });
-};
-
-const pressButton = name => pressControl('button', name);
-
 beforeEach(async () => {
   server = createMediaServer();
   platform = await createSignedInPlatform();
   await seedAccount(platform, RECORDS);
   render(<App platform={platform} network={server.createNetwork()} />);
-  await pressButton(/^(Open )?Maya/);
+  await pressButton(/^Maya/);
   await pressButton(/^Farm animals/);
   await pressButton(/^Cow/);
   await pressButton('Edit card');

@@ -62,6 +62,8 @@ const GraphWorkspace = ({source}) => {
       }>
       <ScrollView
         ref={scrollRef}
+        // Touches in the dialogs below bubble here, where the default would only dismiss the keyboard.
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, {paddingHorizontal: gutter}]}>
         <GraphPanel
           config={editor.config}

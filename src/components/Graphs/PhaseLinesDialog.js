@@ -1,6 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import Trash from 'lucide-react-native/icons/trash';
-import {useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {View} from 'react-native';
 import {z} from 'zod';
@@ -14,7 +13,7 @@ import {createRequiredTextSchema} from '~/common/Field/schemas';
 import {SwitchField} from '~/common/Field/SwitchField';
 import {TextField} from '~/common/Field/TextField';
 import {Dialog} from '~/common/Overlay/Dialog';
-import {DiscardDialog} from '~/common/Overlay/DiscardDialog';
+import {useDiscardGuard} from '~/common/Overlay/useDiscardGuard';
 import {Text} from '~/common/Text/Text';
 import {useCommand} from '~/hooks/useCommand';
 import {useToday} from '~/hooks/useToday';
@@ -72,7 +71,10 @@ export const PhaseLinesDialog = ({source, skill, onClose}) => {
   });
   const values = useWatch({control});
   const [addAnnotation, isAdding] = useCommand(addGraphAnnotation);
-  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  const {requestClose, discardDialog} = useDiscardGuard(
+    values.label.trim() !== '',
+    onClose,
+  );
 
   const submitLine = handleSubmit(async ({isSkillOnly, ...fields}) => {
     const {isSuccess} = await addAnnotation({
@@ -89,9 +91,7 @@ export const PhaseLinesDialog = ({source, skill, onClose}) => {
     <Dialog
       title={t('graphs.lines.title')}
       maxWidth={520}
-      onClose={() =>
-        values.label.trim() ? setIsConfirmingClose(true) : onClose()
-      }
+      onClose={requestClose}
       footer={
         <Button
           variant="primary"
@@ -140,12 +140,7 @@ export const PhaseLinesDialog = ({source, skill, onClose}) => {
           source={source}
         />
       ))}
-      {isConfirmingClose && (
-        <DiscardDialog
-          onDiscard={onClose}
-          onCancel={() => setIsConfirmingClose(false)}
-        />
-      )}
+      {discardDialog}
     </Dialog>
   );
 };

@@ -5,11 +5,10 @@ import {View} from 'react-native';
 import {IconButton} from '~/common/Button/IconButton';
 import {ChartPreview} from '~/common/Chart/ChartPreview';
 import {formatGraphTarget, formatRange} from '~/common/Chart/formatGraph';
-import {ConfirmDialog} from '~/common/Overlay/ConfirmDialog';
+import {CommandDialog} from '~/common/Overlay/CommandDialog';
 import {Text} from '~/common/Text/Text';
 import {tileStyle} from '~/common/Tile/Tile';
 import {Touchable} from '~/common/Touchable/Touchable';
-import {useCommand} from '~/hooks/useCommand';
 import {t} from '~/localization';
 import {deleteGraphConfig} from '~/store/graphs/graphsActions';
 
@@ -18,7 +17,6 @@ import {useGraph} from './useGraph';
 
 export const SavedGraphTile = ({config, source, isSelected, onOpen}) => {
   const graph = useGraph(config, source);
-  const [deleteConfig, isDeleting] = useCommand(deleteGraphConfig);
   const [isConfirming, setIsConfirming] = useState(false);
   const names = {
     title: formatGraphTarget(config, source),
@@ -51,13 +49,13 @@ export const SavedGraphTile = ({config, source, isSelected, onOpen}) => {
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <ConfirmDialog
+        <CommandDialog
           isDestructive
           title={t('graphs.deleteTitle')}
           message={t('graphs.deleteMessage')}
           confirmLabel={t('common.delete')}
-          isLoading={isDeleting}
-          onConfirm={() => deleteConfig(config)}
+          command={deleteGraphConfig}
+          payload={config}
           onCancel={() => setIsConfirming(false)}
         />
       )}

@@ -1,17 +1,11 @@
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {fireEvent, render, screen} from '@testing-library/react-native';
 
 import App from '~/App';
 import {createCard} from '~testing/factories';
+import {pressButton, pressControl} from '~testing/renderSession';
 import {seedAccount} from '~testing/seedAccount';
 import {createSignedInPlatform, offlineNetwork} from '~testing/startApp';
 import {CARD, CHILD, PROGRAM, SKILL} from '~testing/teaching';
-
-const press = async (role, name) => {
-  const control = await screen.findByRole(role, {name});
-  await act(async () => fireEvent.press(control));
-};
-
-const pressButton = name => press('button', name);
 
 const openProgram = async records => {
   const platform = await createSignedInPlatform();
@@ -75,12 +69,21 @@ it('offers to add cards once the last one is deleted', async () => {
   expect(await screen.findByText(/^Make one with a picture/)).toBeOnTheScreen();
 });
 
+it('keeps the toast of a dialog that closes', async () => {
+  await openCowMenu(PROGRAM);
+
+  await pressButton('Delete card');
+  await pressButton('Delete');
+
+  expect(await screen.findByText('Card deleted')).toBeOnTheScreen();
+});
+
 it('applies a skill’s own criteria', async () => {
   await openProgram(PROGRAM);
   await pressButton('Farm animals');
   await pressButton('Edit skill');
 
-  await press('switch', 'Use different criteria for this skill');
+  await pressControl('switch', 'Use different criteria for this skill');
   fireEvent.changeText(screen.getByLabelText('Mastered at (% correct)'), '100');
   await pressButton('Save');
 

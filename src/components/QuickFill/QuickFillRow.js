@@ -5,7 +5,7 @@ import {useState} from 'react';
 import {View} from 'react-native';
 
 import {IconButton} from '~/common/Button/IconButton';
-import {ConfirmDialog} from '~/common/Overlay/ConfirmDialog';
+import {CommandDialog} from '~/common/Overlay/CommandDialog';
 import {Text} from '~/common/Text/Text';
 import {useCommand} from '~/hooks/useCommand';
 import {t} from '~/localization';
@@ -20,7 +20,6 @@ import {styles} from './styles';
 export const QuickFillRow = ({item, otherItems}) => {
   const [mode, setMode] = useState('viewing');
   const [renameItem] = useCommand(renameQuickFillItem);
-  const [deleteItem, isDeleting] = useCommand(deleteQuickFillItem);
 
   const saveText = async text => {
     const outcome = await renameItem({item, text});
@@ -63,13 +62,13 @@ export const QuickFillRow = ({item, otherItems}) => {
         onPress={() => setMode('deleting')}
       />
       {mode === 'deleting' && (
-        <ConfirmDialog
+        <CommandDialog
           isDestructive
           title={t('quickFill.deleteTitle', {text: item.text})}
           message={t('quickFill.deleteMessage')}
           confirmLabel={t('common.delete')}
-          isLoading={isDeleting}
-          onConfirm={() => deleteItem(item)}
+          command={deleteQuickFillItem}
+          payload={item}
           onCancel={() => setMode('viewing')}
         />
       )}

@@ -2,7 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
 
 import {Button} from '~/common/Button/Button';
-import {ConfirmDialog} from '~/common/Overlay/ConfirmDialog';
+import {CommandDialog} from '~/common/Overlay/CommandDialog';
 import {AbcSheet} from '~/components/AbcSheet/AbcSheet';
 import {useCommand} from '~/hooks/useCommand';
 import {t} from '~/localization';
@@ -27,31 +27,22 @@ const showCorrectionError = error =>
     ),
   );
 
-const DeleteDialog = ({event, onDeleted, onCancel}) => {
-  const [removeEvent, isRemoving] = useCommand(
-    deleteEvent,
-    showCorrectionError,
-  );
-  const confirmDeletion = async () => {
-    if ((await removeEvent(event)).isSuccess) {
-      onDeleted();
-    }
-  };
-  return (
-    <ConfirmDialog
-      isDestructive
-      title={t(`reports.correction.deleteTitles.${event.entity}`)}
-      message={t('reports.correction.deleteMessage', {
-        title: describeEvent(event).title,
-        time: formatRecordedTime(event),
-      })}
-      confirmLabel={t('common.delete')}
-      isLoading={isRemoving}
-      onConfirm={confirmDeletion}
-      onCancel={onCancel}
-    />
-  );
-};
+const DeleteDialog = ({event, onDeleted, onCancel}) => (
+  <CommandDialog
+    isDestructive
+    title={t(`reports.correction.deleteTitles.${event.entity}`)}
+    message={t('reports.correction.deleteMessage', {
+      title: describeEvent(event).title,
+      time: formatRecordedTime(event),
+    })}
+    confirmLabel={t('common.delete')}
+    command={deleteEvent}
+    payload={event}
+    onSuccess={onDeleted}
+    onError={showCorrectionError}
+    onCancel={onCancel}
+  />
+);
 
 /** Edits or deletes a trial or an ABC event. A reinforcer can only be deleted. */
 export const EventEditor = ({event, onClose}) => {

@@ -1,16 +1,14 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {z} from 'zod';
 
 import {Button} from '~/common/Button/Button';
 import {Dialog} from '~/common/Overlay/Dialog';
-import {DiscardDialog} from '~/common/Overlay/DiscardDialog';
+import {useDiscardGuard} from '~/common/Overlay/useDiscardGuard';
 import {RecipientsField} from '~/common/RecipientsField/RecipientsField';
 import {recipientsSchema} from '~/common/RecipientsField/recipientsSchema';
 import {useChild} from '~/hooks/useChild';
 import {useCommand} from '~/hooks/useCommand';
-import {useDeferredSignOut} from '~/hooks/useDeferredSignOut';
 import {t} from '~/localization';
 import {saveChild} from '~/store/children/childrenActions';
 
@@ -32,14 +30,14 @@ const sendResolver = zodResolver(
 export const RecipientsDialog = ({onSend, onClose}) => {
   const child = useChild();
   const [storeChild] = useCommand(saveChild);
-  const [isDiscarding, setIsDiscarding] = useState(false);
+
   const {control, formState, handleSubmit} = useForm({
     resolver: onSend ? sendResolver : editResolver,
     defaultValues: {reportRecipients: child.reportRecipients.join('\n')},
   });
   const {isDirty, isSubmitting} = formState;
 
-  useDeferredSignOut();
+  const {requestClose, discardDialog} = useDiscardGuard(isDirty, onClose);
 
   const submitForm = handleSubmit(async values => {
     if ((await storeChild({id: child.id, ...values})).isSuccess) {
@@ -51,7 +49,7 @@ export const RecipientsDialog = ({onSend, onClose}) => {
   return (
     <Dialog
       title={t('reports.email.recipientsTitle', {name: child.firstName})}
-      onClose={() => (isDirty ? setIsDiscarding(true) : onClose())}
+      onClose={requestClose}
       footer={
         <Button
           variant="primary"
@@ -62,12 +60,7 @@ export const RecipientsDialog = ({onSend, onClose}) => {
         />
       }>
       <RecipientsField autoFocus control={control} name="reportRecipients" />
-      {isDiscarding && (
-        <DiscardDialog
-          onDiscard={onClose}
-          onCancel={() => setIsDiscarding(false)}
-        />
-      )}
+      {discardDialog}
     </Dialog>
   );
 };

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {Button} from '~/common/Button/Button';
 import {ChipGroup} from '~/common/Chip/ChipGroup';
 import {Dialog} from '~/common/Overlay/Dialog';
+import {useDiscardGuard} from '~/common/Overlay/useDiscardGuard';
 import {Text} from '~/common/Text/Text';
 import {t} from '~/localization';
 import {PROMPTS, RESULTS} from '~/services/constants';
@@ -36,6 +37,10 @@ export const TrialDialog = ({
 }) => {
   const [result, setResult] = useState(trial.result);
   const [prompt, setPrompt] = useState(trial.prompt);
+  const {requestClose, discardDialog} = useDiscardGuard(
+    result !== trial.result || prompt !== trial.prompt,
+    onClose,
+  );
 
   const saveTrial = async () => {
     if ((await onSave({result, prompt})).isSuccess) {
@@ -47,7 +52,7 @@ export const TrialDialog = ({
     <Dialog
       title={t('reports.correction.editTrial')}
       maxWidth={MAX_WIDTH}
-      onClose={onClose}
+      onClose={requestClose}
       footer={
         <>
           {footerAction}
@@ -78,6 +83,7 @@ export const TrialDialog = ({
         onChange={setPrompt}
       />
       <Text variant="caption">{t('reports.correction.hint')}</Text>
+      {discardDialog}
       {children}
     </Dialog>
   );

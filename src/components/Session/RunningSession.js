@@ -2,7 +2,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import Gift from 'lucide-react-native/icons/gift';
 import {useMemo, useState} from 'react';
 
-import {ConfirmDialog} from '~/common/Overlay/ConfirmDialog';
+import {CommandDialog} from '~/common/Overlay/CommandDialog';
 import {AbcSheet} from '~/components/AbcSheet/AbcSheet';
 import {useAndroidBack} from '~/hooks/useAndroidBack';
 import {useCommand} from '~/hooks/useCommand';
@@ -33,20 +33,16 @@ import {usePause} from './usePause';
 import {useScoring} from './useScoring';
 import {useTurn} from './useTurn';
 
-const EndDialog = ({isEarly, onCancel}) => {
-  const [runEnd, isEnding] = useCommand(endSession);
-  return (
-    <ConfirmDialog
-      title={t('session.endTitle')}
-      message={t(isEarly ? 'session.endEarlyMessage' : 'session.endMessage')}
-      confirmLabel={t('session.end')}
-      cancelLabel={t('session.keepGoing')}
-      isLoading={isEnding}
-      onConfirm={() => runEnd()}
-      onCancel={onCancel}
-    />
-  );
-};
+const EndDialog = ({isEarly, onCancel}) => (
+  <CommandDialog
+    title={t('session.endTitle')}
+    message={t(isEarly ? 'session.endEarlyMessage' : 'session.endMessage')}
+    confirmLabel={t('session.end')}
+    cancelLabel={t('session.keepGoing')}
+    command={endSession}
+    onCancel={onCancel}
+  />
+);
 
 export const RunningSession = ({records, skips}) => {
   const {session, trials} = records;

@@ -5,16 +5,14 @@ import {useState} from 'react';
 import {View} from 'react-native';
 
 import {Button} from '~/common/Button/Button';
-import {ConfirmButtons} from '~/common/Overlay/ConfirmDialog';
+import {CommandDialog} from '~/common/Overlay/CommandDialog';
 import {Dialog} from '~/common/Overlay/Dialog';
 import {CardThumbnail} from '~/common/Picture/CardThumbnail';
 import {Text} from '~/common/Text/Text';
-import {useCommand} from '~/hooks/useCommand';
 import {t} from '~/localization';
 import {ROUTES} from '~/navigation/routes';
 import {getCardLabel} from '~/services/program';
 import {archiveCard, reopenCard} from '~/store/program/programActions';
-import {colors} from '~/theme';
 import {showToast} from '~/utils/toast';
 
 import {CardOrderControls} from './CardOrderControls';
@@ -23,20 +21,24 @@ import {styles} from './styles';
 
 const CONFIRMED_COMMANDS = {delete: archiveCard, reopen: reopenCard};
 
-const ConfirmationButtons = ({action, cardId, onDone, onCancel}) => {
-  const [runCommand, isRunning] = useCommand(CONFIRMED_COMMANDS[action]);
-  const confirmAction = async () => {
-    if ((await runCommand(cardId)).isSuccess) {
-      onDone();
-      showToast(t(`skillDetail.confirmations.${action}.done`));
-    }
+const ActionDialog = ({action, cardId, label, onDone, onCancel}) => {
+  const getText = part =>
+    t(`skillDetail.confirmations.${action}.${part}`, {label});
+
+  const finishAction = () => {
+    onDone();
+    showToast(getText('done'));
   };
+
   return (
-    <ConfirmButtons
-      confirmLabel={t(`skillDetail.confirmations.${action}.confirm`)}
+    <CommandDialog
+      title={getText('title')}
+      message={getText('message')}
+      confirmLabel={getText('confirm')}
       isDestructive={action === 'delete'}
-      isLoading={isRunning}
-      onConfirm={confirmAction}
+      command={CONFIRMED_COMMANDS[action]}
+      payload={cardId}
+      onSuccess={finishAction}
       onCancel={onCancel}
     />
   );
@@ -83,7 +85,6 @@ const CardSummary = ({card, progressText, isReviewNeeded}) => (
   </View>
 );
 
-/** A card's actions. A confirmation replaces the content of the same dialog, since iOS cannot dismiss two modals at once. */
 export const CardMenu = ({
   card,
   index,
@@ -93,27 +94,7 @@ export const CardMenu = ({
 }) => {
   const [pendingAction, setPendingAction] = useState(null);
   const label = truncate(getCardLabel(card), {length: 60, omission: '…'});
-  const cancelAction = () => setPendingAction(null);
 
-  if (pendingAction) {
-    return (
-      <Dialog
-        title={t(`skillDetail.confirmations.${pendingAction}.title`, {label})}
-        onClose={cancelAction}
-        footer={
-          <ConfirmationButtons
-            action={pendingAction}
-            cardId={card.id}
-            onDone={onClose}
-            onCancel={cancelAction}
-          />
-        }>
-        <Text color={colors.textSecondary}>
-          {t(`skillDetail.confirmations.${pendingAction}.message`)}
-        </Text>
-      </Dialog>
-    );
-  }
   return (
     <Dialog
       title={label}
@@ -132,6 +113,15 @@ export const CardMenu = ({
         onReopen={() => setPendingAction('reopen')}
       />
       <CardOrderControls cardId={card.id} index={index} cardCount={cardCount} />
+      {pendingAction && (
+        <ActionDialog
+          action={pendingAction}
+          cardId={card.id}
+          label={label}
+          onDone={onClose}
+          onCancel={() => setPendingAction(null)}
+        />
+      )}
     </Dialog>
   );
 };
