@@ -1,5 +1,4 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import isEqual from 'lodash/isEqual';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useSelector} from 'react-redux';
@@ -9,10 +8,12 @@ import {FormScreen} from '~/common/FormScreen/FormScreen';
 import {usePictureImport} from '~/common/PicturePicker/usePictureImport';
 import {Tile} from '~/common/Tile/Tile';
 import {useCommand} from '~/hooks/useCommand';
+import {useEditedFields} from '~/hooks/useEditedFields';
 import {useLayout} from '~/hooks/useLayout';
 import {useProgram} from '~/hooks/useProgram';
 import {t} from '~/localization';
 import {MAX_CARDS_PER_SKILL} from '~/services/constants';
+import {findProgramEntry, getCardImageKeys} from '~/services/program';
 import {saveCardWithImages} from '~/store/media/mediaSlice';
 import {CardLimitError} from '~/store/program/cardOperations';
 import {selectRecord} from '~/store/records/recordsSelectors';
@@ -87,24 +88,26 @@ const ColorFields = ({form}) => (
 export const CardForm = ({route}) => {
   const {skillId, cardId} = route.params;
   const {hasTwoPanes} = useLayout();
-  const {skill, cards} =
-    useProgram().find(entry => entry.skill.id === skillId) ?? {};
+  const {skill, cards} = findProgramEntry(useProgram(), skillId) ?? {};
   const card = useSelector(state => selectRecord(state, 'card', cardId));
   const [id] = useState(() => cardId ?? createId());
   const [defaultValues] = useState(() => getCardFormValues(card));
   const form = useForm({resolver, defaultValues});
   const pictureImport = usePictureImport(id);
   const [saveCard] = useCommand(saveCardWithImages, showSaveError);
+  const getEditedFields = useEditedFields(
+    card && {...card, imageKeys: getCardImageKeys(card)},
+  );
 
-  // Unchanged pictures are left out: another device may have replaced and deleted them meanwhile.
-  const saveValues = ({imageKeys, ...fields}) =>
-    saveCard({
+  const saveValues = values => {
+    const {imageKeys, ...fields} = getEditedFields(values);
+    return saveCard({
       id,
       skillId,
       ...fields,
-      ...(!isEqual(imageKeys, defaultValues.imageKeys) &&
-        toImageFields(imageKeys)),
+      ...(imageKeys && toImageFields(imageKeys)),
     });
+  };
 
   const preview = skill && (
     <CardPreview form={form} cardId={id} skill={skill} skillCards={cards} />

@@ -45,21 +45,26 @@ it('disables Save while a photo is importing', async () => {
   expect(screen.getByRole('button', {name: 'Save'})).toBeDisabled();
 });
 
-it('keeps a picture that another device chose while the form was open', async () => {
-  const updatedAt = new Date().toISOString();
-  const imageKey = 'library:lion_noto';
-  await act(async () =>
-    server.account.push([
-      createUpsertChange('card', {...CARD, imageKey, updatedAt}),
-    ]),
-  );
-  fireEvent.changeText(screen.getByLabelText('Instruction'), 'Who roars?');
+it.each([
+  ['picture', {imageKey: 'library:lion_noto'}],
+  ['response', {targetResponse: 'Lion'}],
+])(
+  'keeps a %s that another device saved while the form was open',
+  async (_name, remoteFields) => {
+    const updatedAt = new Date().toISOString();
+    await act(async () =>
+      server.account.push([
+        createUpsertChange('card', {...CARD, ...remoteFields, updatedAt}),
+      ]),
+    );
+    fireEvent.changeText(screen.getByLabelText('Instruction'), 'Who roars?');
 
-  await pressButton('Save');
+    await pressButton('Save');
 
-  await waitFor(() =>
-    expect(server.account.listRecords('card')).toMatchObject([
-      {sdText: 'Who roars?', imageKey},
-    ]),
-  );
-});
+    await waitFor(() =>
+      expect(server.account.listRecords('card')).toMatchObject([
+        {sdText: 'Who roars?', ...remoteFields},
+      ]),
+    );
+  },
+);

@@ -10,6 +10,7 @@ import {usePictureImport} from '~/common/PicturePicker/usePictureImport';
 import {RecipientsField} from '~/common/RecipientsField/RecipientsField';
 import {Tile} from '~/common/Tile/Tile';
 import {useCommand} from '~/hooks/useCommand';
+import {useEditedFields} from '~/hooks/useEditedFields';
 import {t} from '~/localization';
 import {ROUTES} from '~/navigation/routes';
 import {saveChild} from '~/store/children/childrenActions';
@@ -30,15 +31,8 @@ const ChildEditor = ({child}) => {
   const form = useForm({resolver, defaultValues});
   const pictureImport = usePictureImport(id);
   const [storeChild] = useCommand(saveChild);
+  const getEditedFields = useEditedFields(child, 'criteria');
   const {control} = form;
-
-  // An unchanged photo is left out: another device may have replaced and deleted it meanwhile.
-  const saveValues = ({photoKey, ...fields}) =>
-    storeChild({
-      id,
-      ...fields,
-      ...(photoKey !== defaultValues.photoKey && {photoKey}),
-    });
 
   return (
     <FormScreen
@@ -49,7 +43,7 @@ const ChildEditor = ({child}) => {
       }
       form={form}
       isBusy={pictureImport.isImporting}
-      onSave={saveValues}>
+      onSave={values => storeChild({id, ...getEditedFields(values)})}>
       <Tile title={t('childForm.profile')}>
         <TextField
           control={control}

@@ -6,6 +6,7 @@ import {summarizeDay} from '~/services/dailySummary';
 
 import {EmailTile} from './EmailTile';
 import {EventEditor} from './EventEditor';
+import {RecipientsDialog} from './RecipientsDialog';
 import {SessionNotes} from './SessionNotes';
 import {SkillResults} from './SkillResults';
 import {StatusChanges} from './StatusChanges';
@@ -13,9 +14,9 @@ import {styles} from './styles';
 import {Timeline} from './Timeline';
 import {Totals} from './Totals';
 
-const SummaryTiles = ({summary, date, reportSend}) => {
+const SummaryTiles = ({summary, reportSend, ...emailProps}) => {
   const {skills, statusChanges, sessionsWithNotes} = summary;
-  const emailTile = <EmailTile date={date} reportSend={reportSend} />;
+  const emailTile = <EmailTile reportSend={reportSend} {...emailProps} />;
   return (
     <>
       {reportSend && emailTile}
@@ -35,6 +36,7 @@ const SummaryTiles = ({summary, date, reportSend}) => {
 export const DayReport = ({date, events, reportSend}) => {
   const {hasTwoPanes, gutter} = useLayout();
   const [selectedEvent, setSelectedEvent] = useState(null);
+  const [isEditingRecipients, setIsEditingRecipients] = useState(false);
   const summary = useMemo(() => summarizeDay(events), [events]);
   const sidePaneRef = useRef(null);
   const listRef = useRef(null);
@@ -47,7 +49,12 @@ export const DayReport = ({date, events, reportSend}) => {
   }, [reportId]);
 
   const summaryTiles = (
-    <SummaryTiles summary={summary} date={date} reportSend={reportSend} />
+    <SummaryTiles
+      summary={summary}
+      date={date}
+      reportSend={reportSend}
+      onEditRecipients={() => setIsEditingRecipients(true)}
+    />
   );
   const timelineProps = {
     events,
@@ -65,7 +72,7 @@ export const DayReport = ({date, events, reportSend}) => {
             <Timeline {...timelineProps} style={styles.timelinePane} />
             <ScrollView
               ref={sidePaneRef}
-              keyboardShouldPersistTaps="handled"
+
               style={styles.sidePane}
               contentContainerStyle={styles.stack}>
               {summaryTiles}
@@ -76,7 +83,7 @@ export const DayReport = ({date, events, reportSend}) => {
         <Timeline
           {...timelineProps}
           ref={listRef}
-          keyboardShouldPersistTaps="handled"
+
           contentContainerStyle={padding}
           ListHeaderComponentStyle={[styles.stack, styles.listHeader]}
           ListHeaderComponent={
@@ -86,6 +93,9 @@ export const DayReport = ({date, events, reportSend}) => {
             </>
           }
         />
+      )}
+      {isEditingRecipients && (
+        <RecipientsDialog onClose={() => setIsEditingRecipients(false)} />
       )}
       {selectedEvent && (
         <EventEditor

@@ -2,7 +2,6 @@ import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import {useState} from 'react';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 
@@ -18,7 +17,6 @@ import {selectIsOffline} from '~/store/sync/syncSelectors';
 import {tones} from '~/theme';
 
 import {describeEmail} from './emailText';
-import {RecipientsDialog} from './RecipientsDialog';
 import {styles} from './styles';
 
 const BADGES = {
@@ -33,11 +31,10 @@ const getStatusLabel = ({status, sentCount}) =>
     : t(`reports.email.statuses.${status}`);
 
 /** The state of the email for `date`, or before the first send its recipients. */
-export const EmailTile = ({date, reportSend}) => {
+export const EmailTile = ({date, reportSend, onEditRecipients}) => {
   const child = useChild();
   const isOffline = useSelector(selectIsOffline);
   const [queueReport, isQueueing] = useCommand(sendReport);
-  const [isEditingRecipients, setIsEditingRecipients] = useState(false);
   const hasRecipients = child.reportRecipients.length > 0;
   const hasFailed = reportSend?.status === 'failed';
 
@@ -75,12 +72,9 @@ export const EmailTile = ({date, reportSend}) => {
                 : 'reports.email.addRecipients',
             )}
             style={styles.grow}
-            onPress={() => setIsEditingRecipients(true)}
+            onPress={onEditRecipients}
           />
         </View>
-      )}
-      {isEditingRecipients && (
-        <RecipientsDialog onClose={() => setIsEditingRecipients(false)} />
       )}
     </Tile>
   );

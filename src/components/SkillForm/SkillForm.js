@@ -12,6 +12,7 @@ import {FormScreen} from '~/common/FormScreen/FormScreen';
 import {Tile} from '~/common/Tile/Tile';
 import {useChild} from '~/hooks/useChild';
 import {useCommand} from '~/hooks/useCommand';
+import {useEditedFields} from '~/hooks/useEditedFields';
 import {useProgram} from '~/hooks/useProgram';
 import {t} from '~/localization';
 import {CHOICE_COUNTS, PRESENTATIONS} from '~/services/constants';
@@ -107,6 +108,7 @@ export const SkillForm = ({route}) => {
     defaultValues: getSkillFormValues(child, skill),
   });
   const [storeSkill] = useCommand(saveSkill);
+  const getEditedFields = useEditedFields(skill, 'criteriaOverride');
   const {control} = form;
 
   return (
@@ -115,7 +117,7 @@ export const SkillForm = ({route}) => {
       form={form}
       isClosing={Boolean(skill?.archivedAt)}
       onSave={values =>
-        storeSkill({id: skillId, childId: child.id, ...values})
+        storeSkill({id: skillId, childId: child.id, ...getEditedFields(values)})
       }>
       <Tile>
         <TextField
