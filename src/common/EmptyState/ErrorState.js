@@ -11,6 +11,7 @@ export const ErrorState = ({
   message = t('common.loadFailedMessage'),
   retryLabel = t('common.retry'),
   onRetry,
+  children,
 }) => (
   <EmptyState
     icon={CircleAlert}
@@ -18,5 +19,6 @@ export const ErrorState = ({
     title={title}
     message={message}>
     <Button variant="primary" label={retryLabel} onPress={onRetry} />
+    {children}
   </EmptyState>
 );

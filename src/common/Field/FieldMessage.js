@@ -1,13 +1,16 @@
 import {Text} from '~/common/Text/Text';
+import {useAnnouncement} from '~/hooks/useAnnouncement';
 import {colors} from '~/theme';
 
 /** Shows a field's `error`, or else its `hint`. */
 export const FieldMessage = ({error, hint}) => {
+  useAnnouncement(error);
+
   if (error) {
     return (
       <Text
         role="alert"
-        aria-live="polite"
+
         variant="caption"
         color={colors.danger}>
         {error}

@@ -13,6 +13,7 @@ export const SwitchRow = ({label, hint, value, onChange}) => (
     role="switch"
     aria-label={label}
     aria-checked={value}
+    accessibilityHint={hint}
     style={[styles.row, styles.switchRow]}
     onPress={() => onChange(!value)}>
     <View style={styles.rowText}>

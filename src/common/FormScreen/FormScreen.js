@@ -1,16 +1,17 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useFormState} from 'react-hook-form';
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {Button} from '~/common/Button/Button';
 import {DiscardDialog} from '~/common/Overlay/DiscardDialog';
+import {FormScrollView, KeyboardFrame} from '~/common/Screen/KeyboardFrame';
 import {Screen} from '~/common/Screen/Screen';
 import {ScreenHeader} from '~/common/Screen/ScreenHeader';
 import {useDeferredSignOut} from '~/hooks/useDeferredSignOut';
 import {useLayout} from '~/hooks/useLayout';
 import {t} from '~/localization';
-import {colors, sizes, spacing} from '~/theme';
+import {sizes, spacing} from '~/theme';
 import {showErrorToast} from '~/utils/toast';
 
 const ASIDE_WIDTH = 440;
@@ -59,7 +60,7 @@ export const FormScreen = ({
   ];
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.container}>
+    <KeyboardFrame>
       <Screen>
         <View style={column}>
           <ScreenHeader
@@ -77,11 +78,11 @@ export const FormScreen = ({
           </ScreenHeader>
         </View>
         <View style={[styles.body, aside && column]}>
-          <ScrollView keyboardShouldPersistTaps="handled" style={styles.scroll}>
+          <FormScrollView style={styles.scroll}>
             <View style={[column, styles.fields, {paddingHorizontal: gutter}]}>
               {children}
             </View>
-          </ScrollView>
+          </FormScrollView>
           {aside && (
             <View style={[styles.aside, {paddingRight: gutter}]}>{aside}</View>
           )}
@@ -96,12 +97,11 @@ export const FormScreen = ({
           onCancel={() => setBlockedAction(null)}
         />
       )}
-    </KeyboardAvoidingView>
+    </KeyboardFrame>
   );
 };
 
 const styles = StyleSheet.create({
-  container: {flex: 1, backgroundColor: colors.background},
   column: {width: '100%', alignSelf: 'center'},
   body: {flex: 1, flexDirection: 'row'},
   scroll: {flex: 1},

@@ -14,8 +14,7 @@ const PermissionNotice = ({source}) => {
   const {permissions} = usePlatform();
   return (
     <Notice
-      role="alert"
-      aria-live="polite"
+      isAlert
       icon={Lock}
       title={t(`pictures.permissionDenied.${source}.title`)}
       message={t(`pictures.permissionDenied.${source}.message`)}>
@@ -39,8 +38,7 @@ export const ImportFailure = ({code, source}) => {
     t([`pictures.errors.${code}.${part}`, `pictures.errors.unknown.${part}`]);
   return (
     <Notice
-      role="alert"
-      aria-live="polite"
+      isAlert
       icon={CircleAlert}
       tone={tones.red}
       title={getText('title')}

@@ -35,7 +35,7 @@ export const ContrastHint = ({form}) => {
   }
   return (
     <Notice
-      aria-live="polite"
+      isAlert
       icon={EyeOff}
       title={t('cardForm.lowContrastTitle')}
       message={t('cardForm.lowContrast', {ratio, minimum: MIN_CONTRAST_RATIO})}>

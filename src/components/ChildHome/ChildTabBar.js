@@ -59,7 +59,9 @@ const Rail = ({state, navigation, insets}) => {
       style={[
         styles.rail,
         {
-          paddingTop: insets.top + spacing.lg,
+          // The status bar has dark text, so the rail starts below it.
+          marginTop: insets.top,
+          marginLeft: insets.left,
           paddingBottom: insets.bottom + spacing.lg,
         },
       ]}>

@@ -12,6 +12,7 @@ export const styles = StyleSheet.create({
   selectedItem: {backgroundColor: colors.accent},
   rail: {
     width: sizes.rail,
+    paddingTop: spacing.lg,
     paddingHorizontal: spacing.sm + 2,
     gap: spacing.sm,
     backgroundColor: colors.navigationBackground,
@@ -23,7 +24,7 @@ export const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   railTabs: {flex: 1, gap: spacing.sm},
-  railItem: {minHeight: 68},
+  railItem: {flexBasis: 68, flexShrink: 1},
   railSync: {minHeight: 60, paddingHorizontal: 0},
   phoneSync: {minWidth: 64, marginHorizontal: spacing.sm},
   bottomBar: {

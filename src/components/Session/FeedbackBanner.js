@@ -1,12 +1,12 @@
 import Gift from 'lucide-react-native/icons/gift';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import {useEffect} from 'react';
-import {AccessibilityInfo, View} from 'react-native';
+import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {Text} from '~/common/Text/Text';
 import {Touchable} from '~/common/Touchable/Touchable';
+import {useAnnouncement} from '~/hooks/useAnnouncement';
 import {t} from '~/localization';
 import {formatStopwatch} from '~/localization/formatStopwatch';
 import {isIntervalSchedule} from '~/services/constants';
@@ -55,9 +55,7 @@ export const FeedbackBanner = ({feedback, session, ...actionProps}) => {
   const {icon: Icon, tone} = APPEARANCES[feedback.type];
   const message = formatFeedback(feedback, session.schedule);
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <View style={[styles.banner, {backgroundColor: tone.tint}]}>
@@ -67,6 +65,7 @@ export const FeedbackBanner = ({feedback, session, ...actionProps}) => {
         variant="label"
         color={tone.text}
         numberOfLines={2}
+        maxFontSizeMultiplier={1.25}
         style={styles.bannerText}>
         {message}
       </Text>

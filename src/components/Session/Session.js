@@ -51,7 +51,7 @@ export const Session = ({navigation, route: {params}}) => {
   const activeSession = useSelector(selectActiveSession);
   const records = useSelector(selectSessionRecords);
   const hasFailed = useSelector(selectHasSessionFailed);
-  const leave = () => leaveSession(navigation, params.childId);
+  const returnToChild = () => leaveSession(navigation, params.childId);
 
   useDeferredSignOut();
   useEffect(() => {
@@ -65,7 +65,9 @@ export const Session = ({navigation, route: {params}}) => {
     return (
       <Screen>
         {hasFailed ? (
-          <ErrorState onRetry={() => dispatch(sessionRequested(params))} />
+          <ErrorState onRetry={() => dispatch(sessionRequested(params))}>
+            <Button label={t('common.back')} onPress={returnToChild} />
+          </ErrorState>
         ) : (
           <LoadingState />
         )}
@@ -75,13 +77,16 @@ export const Session = ({navigation, route: {params}}) => {
   if (!records.session) {
     return (
       <Screen>
-        <DeletedSession isActive={activeSession !== null} onLeave={leave} />
+        <DeletedSession
+          isActive={activeSession !== null}
+          onLeave={returnToChild}
+        />
       </Screen>
     );
   }
   return activeSession ? (
     <RunningSession records={records} skips={activeSession.skips} />
   ) : (
-    <SessionSummary records={records} onLeave={leave} />
+    <SessionSummary records={records} onLeave={returnToChild} />
   );
 };

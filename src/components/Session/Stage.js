@@ -1,6 +1,6 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import {View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 
 import {Button} from '~/common/Button/Button';
 import {IconCircle} from '~/common/IconCircle/IconCircle';
@@ -14,7 +14,9 @@ import {LeftHandedSwitch} from './LeftHandedSwitch';
 import {styles} from './styles';
 
 const StageMessage = ({icon, title, message, children}) => (
-  <View style={styles.stageMessage}>
+  <ScrollView
+    style={styles.stageMessage}
+    contentContainerStyle={styles.stageMessageContent}>
     {useLayout().isTablet && icon && (
       <IconCircle icon={icon} tone={tones.neutral} size={88} />
     )}
@@ -27,7 +29,7 @@ const StageMessage = ({icon, title, message, children}) => (
       </Text>
     </View>
     {children}
-  </View>
+  </ScrollView>
 );
 
 /** The child's part of the screen: the card, or a message while there is none to show. */

@@ -86,12 +86,15 @@ export const styles = StyleSheet.create({
   completeProgress: {...row, gap: spacing.xs},
   stageMessage: {
     flex: 1,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  stageMessageContent: {
+    flexGrow: 1,
     padding: spacing.md,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.lg,
-    borderRadius: radii.sheet,
-    backgroundColor: colors.surface,
   },
   stageControl: {width: '100%', maxWidth: 300},
   instructionSlot: {minHeight: 60, justifyContent: 'center'},

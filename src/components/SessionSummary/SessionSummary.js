@@ -1,11 +1,12 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
-import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 import {z} from 'zod';
 
 import {Button} from '~/common/Button/Button';
 import {createOptionalTextSchema} from '~/common/Field/schemas';
 import {TextField} from '~/common/Field/TextField';
+import {FormScrollView, KeyboardFrame} from '~/common/Screen/KeyboardFrame';
 import {Screen} from '~/common/Screen/Screen';
 import {ScreenHeader} from '~/common/Screen/ScreenHeader';
 import {Tile} from '~/common/Tile/Tile';
@@ -90,7 +91,7 @@ export const SessionSummary = ({records, onLeave}) => {
   useAndroidBack(submitForm);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.flexible}>
+    <KeyboardFrame>
       <Screen>
         <ScreenHeader
           title={t('sessionSummary.title')}
@@ -103,8 +104,7 @@ export const SessionSummary = ({records, onLeave}) => {
             onPress={submitForm}
           />
         </ScreenHeader>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScrollView
           contentContainerStyle={[styles.content, {paddingHorizontal: gutter}]}>
           <Promotions child={child} cardSummaries={cardSummaries ?? []} />
           <Totals records={records} />
@@ -118,8 +118,8 @@ export const SessionSummary = ({records, onLeave}) => {
               style={hasTwoPanes && styles.sidePane}
             />
           </View>
-        </ScrollView>
+        </FormScrollView>
       </Screen>
-    </KeyboardAvoidingView>
+    </KeyboardFrame>
   );
 };

@@ -56,7 +56,7 @@ export const DeleteAccountDialog = ({email, onClose}) => {
       />
       {hasFailed && (
         <Notice
-          role="alert"
+          isAlert
           icon={CircleAlert}
           tone={tones.red}
           message={t('settings.deleteFailed')}

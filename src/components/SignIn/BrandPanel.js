@@ -2,14 +2,13 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Layers from 'lucide-react-native/icons/layers';
 import Star from 'lucide-react-native/icons/star';
 import {View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {CardFan} from '~/common/EmptyState/CardFan';
 import {Logo} from '~/common/Logo/Logo';
 import {Text} from '~/common/Text/Text';
 import {useLayout} from '~/hooks/useLayout';
 import {t} from '~/localization';
-import {colors, spacing} from '~/theme';
+import {colors} from '~/theme';
 
 import {styles} from './styles';
 
@@ -17,14 +16,9 @@ const BENEFIT_ICONS = {cards: Layers, mastery: Star, offline: CloudOff};
 
 export const BrandPanel = () => {
   const {isTablet, hasTwoPanes} = useLayout();
-  const insets = useSafeAreaInsets();
+
   return (
-    <View
-      style={[
-        styles.brand,
-        hasTwoPanes && styles.pane,
-        {paddingTop: insets.top + spacing.xxl},
-      ]}>
+    <View style={[styles.brand, hasTwoPanes && styles.pane]}>
       <Logo />
       <CardFan cardWidth={isTablet ? 148 : 72} />
       <Text

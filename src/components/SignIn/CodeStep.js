@@ -6,6 +6,7 @@ import {z} from 'zod';
 
 import {Button} from '~/common/Button/Button';
 import {TextField} from '~/common/Field/TextField';
+import {useAndroidBack} from '~/hooks/useAndroidBack';
 import {useCommand} from '~/hooks/useCommand';
 import {useCountdown} from '~/hooks/useCountdown';
 import {t} from '~/localization';
@@ -36,6 +37,8 @@ export const CodeStep = ({email, onChangeEmail}) => {
   const [sendCode, isSending] = useCommand(requestSignInCode, handleFailure);
   const [resendTime, setResendTime] = useState(getResendTime);
   const resendDelaySec = useCountdown(resendTime);
+
+  useAndroidBack(onChangeEmail);
 
   const submitCode = form.handleSubmit(({code}) => verifyCode({email, code}));
 

@@ -1,8 +1,9 @@
 import {useState} from 'react';
-import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
 
+import {FormScrollView, KeyboardFrame} from '~/common/Screen/KeyboardFrame';
 import {useLayout} from '~/hooks/useLayout';
 import {selectExpiredEmail} from '~/store/auth/authSlice';
 
@@ -24,10 +25,11 @@ export const SignIn = () => {
   };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <ScrollView
+    <KeyboardFrame>
+      <View style={[styles.statusBar, {height: insets.top}]} />
+      <FormScrollView
         bounces={false}
-        keyboardShouldPersistTaps="handled"
+
         contentContainerStyle={[
           styles.content,
           hasTwoPanes && styles.twoPanes,
@@ -54,7 +56,7 @@ export const SignIn = () => {
             )}
           </View>
         </View>
-      </ScrollView>
-    </KeyboardAvoidingView>
+      </FormScrollView>
+    </KeyboardFrame>
   );
 };

@@ -16,7 +16,7 @@ export const StepHeader = ({title, intro, isOffline}) => (
     </View>
     {isOffline && (
       <Notice
-        role="alert"
+        isAlert
         icon={WifiOff}
         title={t('signIn.offlineTitle')}
         message={t('signIn.offlineMessage')}

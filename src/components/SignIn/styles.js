@@ -3,13 +3,13 @@ import {StyleSheet} from 'react-native';
 import {colors, fonts, spacing} from '~/theme';
 
 export const styles = StyleSheet.create({
-  screen: {flex: 1, backgroundColor: colors.background},
+  statusBar: {backgroundColor: colors.navigationBackground},
   content: {flexGrow: 1},
   twoPanes: {flexDirection: 'row'},
   pane: {flex: 1, justifyContent: 'center'},
   brand: {
     padding: spacing.xl,
-    paddingBottom: spacing.xxl,
+    paddingVertical: spacing.xxl,
     alignItems: 'center',
     gap: spacing.xl,
     backgroundColor: colors.navigationBackground,
