@@ -1,3 +1,4 @@
+import {archiveCard} from '~/store/program/programActions';
 import {selectValue} from '~/store/values/valuesSlice';
 import {
   addCardPhoto,
@@ -6,7 +7,6 @@ import {
   getImagePath,
   importPhoto,
   RECORDS,
-  saveCardImage,
   startMediaDevice,
   waitForFile,
   waitForStorageKey,
@@ -120,7 +120,11 @@ describe('an upload', () => {
     const uploadFinished = new Promise(resolve => {
       device.network.intercept = async ({route}, handle) => {
         if (route === 'POST /media') {
-          await saveCardImage(device, null);
+          await device.dispatch(archiveCard(CARD.id));
+          await waitForState(
+            device.store,
+            state => !state.records.image[imageId],
+          );
           resolve();
         }
         return handle();
