@@ -13,7 +13,7 @@ import {reportsSaga} from './reports/reportsSaga';
 import {sessionSaga} from './session/sessionSaga';
 import {valuesSaga} from './values/valuesSaga';
 
-/** These run while an account is open. An uncaught error in one would stop them all. */
+/** These run while an account is open. An uncaught error in one closes the account until the user retries. */
 const ACCOUNT_SAGAS = [
   childrenSaga,
   daysSaga,

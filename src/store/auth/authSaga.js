@@ -60,6 +60,16 @@ function* retryStartupStep(step, ...args) {
   }
 }
 
+/** Android can invalidate a keychain key for good. Signing in replaces the secret and loses no record. */
+function* readCredentials() {
+  const {keychain} = yield getContext('platform');
+  try {
+    return JSON.parse(yield call(keychain.readSecret));
+  } catch {
+    return null;
+  }
+}
+
 function* sendCode(email) {
   yield call(postSignInCode, yield call(createClient), email);
 }
@@ -108,12 +118,7 @@ function* runAccount(accountSaga, credentials, deviceId) {
   const dispatch = yield getContext('dispatch');
   const controller = new AbortController();
   const {signal} = controller;
-  const database = yield call(
-    retryStartupStep,
-    openDatabase,
-    account.id,
-    signal,
-  );
+  const database = yield call(openDatabase, account.id, signal);
   const http = yield call(createClient, {
     token,
     signal,
@@ -148,13 +153,17 @@ export function* authSaga(accountSaga) {
   yield takeCommand(verifySignInCode, verifyCode);
 
   const deviceId = yield call(retryStartupStep, loadDeviceId, platform);
-  let credentials = JSON.parse(
-    yield call(retryStartupStep, platform.keychain.readSecret),
-  );
+  let credentials = yield call(readCredentials);
   while (true) {
     let closeReason = null;
     if (credentials) {
-      closeReason = yield call(runAccount, accountSaga, credentials, deviceId);
+      closeReason = yield call(
+        retryStartupStep,
+        runAccount,
+        accountSaga,
+        credentials,
+        deviceId,
+      );
       const {token, account} = credentials;
       if (closeReason === 'deleted') {
         // The token outlives a kill here, so the next launch learns of the deletion again.

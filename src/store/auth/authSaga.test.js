@@ -40,6 +40,20 @@ describe('start-up', () => {
     expect(selectAuthStatus(store.getState())).toBe('signed_out');
   });
 
+  it('asks to sign in when the keychain cannot be read', async () => {
+    const platform = await createSignedInPlatform();
+    platform.keychain.readSecret.mockRejectedValue(new Error('Invalid key'));
+    const {store} = await startApp({platform});
+    expect(selectAuthStatus(store.getState())).toBe('signed_out');
+  });
+
+  it('keeps the sign-in for the next launch when one keychain read fails', async () => {
+    const platform = await createPlatformWithChild();
+    platform.keychain.readSecret.mockRejectedValueOnce(new Error('Locked'));
+    (await startApp({platform})).stop();
+    expect(getChildNames((await startApp({platform})).store)).toEqual(['Maya']);
+  });
+
   describe('with a read that fails once', () => {
     const startWithFailedRead = async () => {
       const platform = await createPlatformWithChild();
@@ -64,6 +78,18 @@ describe('start-up', () => {
       expect(getChildNames(store)).toEqual(['Maya']);
     });
   });
+});
+
+it('reopens the account on Retry after one of its sagas throws', async () => {
+  const platform = await createPlatformWithChild();
+  jest.spyOn(platform.connectivity, 'subscribe').mockImplementationOnce(() => {
+    throw new Error('Native module failure');
+  });
+  const {store} = await startApp({platform});
+  await waitForAuthStatus(store, 'startup_failed');
+  store.dispatch(startupRetried());
+  await waitForAuthStatus(store, 'signed_in');
+  expect(getChildNames(store)).toEqual(['Maya']);
 });
 
 describe('a rejected token', () => {

@@ -37,6 +37,7 @@ export const historySlice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(databaseOpened, (state, {payload}) => {
+        state.aggregates = null;
         state.recentAggregatesByChildId = payload.recentAggregatesByChildId;
       })
       .addCase(transactionCommitted, (state, {payload}) => {
