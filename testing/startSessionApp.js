@@ -1,3 +1,6 @@
+import chunk from 'lodash/chunk';
+import omit from 'lodash/omit';
+
 import {
   createTrialFields,
   getSessionFeedback,
@@ -16,6 +19,9 @@ import {createId} from '~/utils/ids';
 import {createCard, createChild, createSkill} from './factories';
 import {seedAccount} from './seedAccount';
 import {createSignedInPlatform, startApp, waitForState} from './startApp';
+
+/** `seedAccount` is one transaction, which writes at most 500 keys. */
+const CARDS_PER_SEED = 400;
 
 /** Returns Maya with one skill and its cards Cow, Pig and Horse, as `seedAccount` takes them. */
 export const createFarmProgram = ({
@@ -77,7 +83,10 @@ export const startSessionApp = async (
   sessionFields = {},
 ) => {
   const platform = await createSignedInPlatform();
-  await seedAccount(platform, program);
+  for (const cards of chunk(program.card, CARDS_PER_SEED)) {
+    await seedAccount(platform, {card: cards});
+  }
+  await seedAccount(platform, omit(program, 'card'));
   const app = await startApp({platform});
   const activeSession = await app.store.dispatch(
     startSession({

@@ -1,5 +1,5 @@
 import {isSessionPaused} from '~/services/sessionTime';
-import {evaluateCards} from '~/store/mastery/masteryOperations';
+import {enqueueCards, evaluateNextBatch} from '~/store/mastery/evaluationQueue';
 import {createEventTime} from '~/utils/dates';
 import {createId} from '~/utils/ids';
 
@@ -13,8 +13,10 @@ import {
 import {
   ACTIVE_SESSION_KEY,
   getLastPromptsKey,
+  getSessionEvaluationKey,
   getSetupKey,
   INSTRUCTOR_NAME_KEY,
+  SESSION_EVALUATION_PREFIX,
 } from './sessionKeys';
 
 const MAX_PAUSE_COUNT = 1000;
@@ -62,10 +64,23 @@ const closeSession = async (transaction, endTimeMs) => {
   }));
   if (session?.type === 'teaching') {
     await rememberPrompts(transaction, session.childId);
-    await evaluateCards(transaction, session);
+    const queueKey = getSessionEvaluationKey(session.childId);
+    enqueueCards(transaction, queueKey, session);
+    await evaluateNextBatch(transaction, queueKey);
   }
   transaction.setValue(ACTIVE_SESSION_KEY, null);
   return activeSession;
+};
+
+/** Evaluates the next of the cards that did not fit in the transaction that ended their session. */
+export const evaluateRemainingCards = async transaction => {
+  const [queue] = transaction.listValues(SESSION_EVALUATION_PREFIX);
+  if (queue) {
+    await evaluateNextBatch(
+      transaction,
+      getSessionEvaluationKey(queue.childId),
+    );
+  }
 };
 
 export const closeSessionNow = transaction =>

@@ -1,8 +1,11 @@
 import fc from 'fast-check';
+import times from 'lodash/times';
+import uniq from 'lodash/uniq';
 
 import {DEFAULT_CRITERIA, RESULTS} from '~/services/constants';
 import {getElapsedSec} from '~/services/sessionTime';
-import {startApp} from '~testing/startApp';
+import {createCard, createSession, createTrial} from '~testing/factories';
+import {startApp, waitForState} from '~testing/startApp';
 import {
   attachSession,
   createFarmProgram,
@@ -136,6 +139,28 @@ it('counts a session that crosses midnight as one', async () => {
     '2027-01-11',
   ]);
   expect(getStatuses(app)[0]).toBe('acquired');
+});
+
+it('ends a session that promotes more cards than one write holds', async () => {
+  const program = createFarmProgram({child: {criteria: ONE_TRIAL_CRITERIA}});
+  const {childId, skillId} = program.card[0];
+  const cards = times(520, () => createCard({childId, skillId}));
+  const session = createSession({childId});
+  const trials = cards.map(card =>
+    createTrial({childId, sessionId: session.id, cardId: card.id}),
+  );
+  const app = await startSessionApp({
+    ...program,
+    card: cards,
+    session: [session],
+    trial: trials,
+  });
+  await app.dispatch(endSession());
+  await waitForState(
+    app.store,
+    () => !getStatuses(app).includes('not_started'),
+  );
+  expect(uniq(getStatuses(app))).toEqual(['acquired']);
 });
 
 describe('after the app was killed', () => {

@@ -15,3 +15,9 @@ export const getLastReinforcerKey = childId => `lastReinforcer/${childId}`;
 
 /** The prompt of each card's last trial in an ended session, by card id. */
 export const getLastPromptsKey = childId => `lastPrompts/${childId}`;
+
+/** Followed by a child's id. Holds the evaluation queue of an ended session's cards. */
+export const SESSION_EVALUATION_PREFIX = 'sessionEvaluation/';
+
+export const getSessionEvaluationKey = childId =>
+  `${SESSION_EVALUATION_PREFIX}${childId}`;

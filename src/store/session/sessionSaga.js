@@ -1,7 +1,9 @@
-import {call, put, takeLatest} from 'redux-saga/effects';
+import {call, fork, put, takeEvery, takeLatest} from 'redux-saga/effects';
 
+import {transactionCommitted} from '~/store/persistence/actions';
 import {
   runExclusive,
+  runTransaction,
   takeTransaction,
 } from '~/store/persistence/persistenceSaga';
 
@@ -16,6 +18,7 @@ import {
   closeSessionAtLastEvent,
   closeSessionNow,
   createSession,
+  evaluateRemainingCards,
   storeInterruption,
   storePauseState,
   storeSessionNotes,
@@ -33,6 +36,7 @@ import {
   startSession,
   undoTrial,
 } from './sessionActions';
+import {SESSION_EVALUATION_PREFIX} from './sessionKeys';
 import {
   sessionLoaded,
   sessionLoadFailed,
@@ -50,7 +54,24 @@ function* loadSession({payload: {childId, localDates}}) {
   }
 }
 
+const isEvaluationQueueChange = action =>
+  transactionCommitted.match(action) &&
+  Object.keys(action.payload.values).some(key =>
+    key.startsWith(SESSION_EVALUATION_PREFIX),
+  );
+
+/** Each batch changes its queue, which starts the next batch. */
+function* continueEvaluation() {
+  try {
+    yield call(runTransaction, evaluateRemainingCards);
+  } catch {
+    // The cards stay queued until the next session ends or the app is launched.
+  }
+}
+
 export function* sessionSaga() {
+  yield takeEvery(isEvaluationQueueChange, continueEvaluation);
+  yield fork(continueEvaluation);
   yield takeLatest(sessionRequested.type, loadSession);
   yield takeTransaction(startSession, createSession);
   yield takeTransaction(recordTrial, storeTrial);

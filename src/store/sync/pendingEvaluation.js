@@ -1,13 +1,8 @@
-import chunk from 'lodash/chunk';
-import difference from 'lodash/difference';
 import groupBy from 'lodash/groupBy';
 
-import {evaluateCards} from '~/store/mastery/masteryOperations';
+import {enqueueCards, evaluateNextBatch} from '~/store/mastery/evaluationQueue';
 
 import {PENDING_EVALUATION_PREFIX} from './syncKeys';
-
-/** A card writes its own key, and a day and an aggregate for each of up to three promotions. */
-const CARDS_PER_TRANSACTION = 60;
 
 const getPendingKey = childId => `${PENDING_EVALUATION_PREFIX}${childId}`;
 
@@ -39,33 +34,16 @@ export const queueEvaluation = async (transaction, changedRecords) => {
   for (const [childId, childRecords] of Object.entries(
     groupBy(changedRecords, 'record.childId'),
   )) {
-    const storedIds = transaction.getValue(getPendingKey(childId))?.cardIds;
-    const cardIds = new Set(storedIds);
+    const cardIds = [];
     for (const changedRecord of childRecords) {
-      const affectedIds = await listAffectedCardIds(transaction, changedRecord);
-      affectedIds
-        .filter(cardId => isPromotable(transaction.getRecord('card', cardId)))
-        .forEach(cardId => cardIds.add(cardId));
+      cardIds.push(...(await listAffectedCardIds(transaction, changedRecord)));
     }
-    if (cardIds.size > (storedIds?.length ?? 0)) {
-      transaction.setValue(getPendingKey(childId), {
-        childId,
-        cardIds: [...cardIds],
-      });
-    }
-  }
-};
-
-const evaluateBatch = async (transaction, childId, cardIds) => {
-  const pending = transaction.getValue(getPendingKey(childId));
-  // The child can be deleted between two batches.
-  if (pending) {
-    await evaluateCards(transaction, {childId, cardIds});
-    const remainingIds = difference(pending.cardIds, cardIds);
-    transaction.setValue(
-      getPendingKey(childId),
-      remainingIds.length > 0 ? {childId, cardIds: remainingIds} : null,
-    );
+    enqueueCards(transaction, getPendingKey(childId), {
+      childId,
+      cardIds: cardIds.filter(cardId =>
+        isPromotable(transaction.getRecord('card', cardId)),
+      ),
+    });
   }
 };
 
@@ -74,10 +52,11 @@ export const evaluatePendingCards = async database => {
   const pendingEvaluations = await database.runTransaction(transaction =>
     transaction.listValues(PENDING_EVALUATION_PREFIX),
   );
-  for (const {childId, cardIds} of pendingEvaluations) {
-    for (const batch of chunk(cardIds, CARDS_PER_TRANSACTION)) {
-      await database.runTransaction(transaction =>
-        evaluateBatch(transaction, childId, batch),
+  for (const {childId} of pendingEvaluations) {
+    let hasRemaining = true;
+    while (hasRemaining) {
+      hasRemaining = await database.runTransaction(transaction =>
+        evaluateNextBatch(transaction, getPendingKey(childId)),
       );
     }
   }
