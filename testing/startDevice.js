@@ -51,3 +51,11 @@ export const startDevice = async (
       ),
   };
 };
+
+/** Syncs two devices three times each: to exchange their changes, to resolve conflicts and to exchange the results. */
+export const syncInTurn = async (first, second) => {
+  for (let roundIndex = 0; roundIndex < 3; roundIndex += 1) {
+    await first.sync();
+    await second.sync();
+  }
+};

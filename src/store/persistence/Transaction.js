@@ -14,6 +14,8 @@ import {
 } from './entities';
 import {filterValuesByPrefix, getDayKey, getTombstoneKey} from './keys';
 
+const EARLIEST_UPDATED_AT = new Date(0).toISOString();
+
 const getNextUpdatedAt = previousRecord => {
   const earliestTime = previousRecord
     ? Date.parse(previousRecord.updatedAt) + 1
@@ -105,6 +107,9 @@ export class Transaction {
    * An automatic change keeps `updatedAt`, so that it loses to a person's edit on another device.
    */
   async save(entity, record, {isAutomatic = false} = {}) {
+    if (!record.id) {
+      throw new Error(`Cannot save a ${entity} without an id.`);
+    }
     if (!this.#isWritable(entity, record)) {
       throw new Error(
         `Cannot save ${entity} ${record.id}: it or its child is deleted.`,
@@ -112,7 +117,7 @@ export class Transaction {
     }
     const previousRecord = await this.findRecord(entity, record);
     const updatedAt = isAutomatic
-      ? previousRecord.updatedAt
+      ? (previousRecord?.updatedAt ?? EARLIEST_UPDATED_AT)
       : getNextUpdatedAt(previousRecord);
     const storedRecord = {...record, updatedAt};
     await this.#stageRecord(entity, storedRecord);

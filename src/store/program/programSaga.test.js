@@ -158,6 +158,14 @@ describe('cards', () => {
     expect(getCard(pig.id).targetResponse).toBe('Pig');
   });
 
+  test('deleting a card that is no longer stored writes nothing', async () => {
+    const {dispatch} = await startWithSkill({card: []});
+
+    await expect(dispatch(commands.archiveCard(pig.id))).rejects.toThrow(
+      'Cannot save a card without an id.',
+    );
+  });
+
   test('a move leaves the other cards unwritten', async () => {
     const {dispatch, getProgram, getCard} = await startWithSkill();
     const storedPig = getCard(pig.id);

@@ -1,3 +1,5 @@
+import {max} from 'date-fns/max';
+
 import {indexCardHistory} from '~/services/cardHistory';
 import {evaluateMastery} from '~/services/mastery';
 import {
@@ -8,9 +10,13 @@ import {createEventTime} from '~/utils/dates';
 
 // Each of these is a person's action, so it uses `setBy: 'manual'` and wins over automatic changes on other devices.
 
+/** Never earlier than the card's last edit, so that a slow clock cannot make the action look stale. */
+const createDecisionTime = card =>
+  createEventTime(max([new Date(), card.updatedAt]));
+
 export const storeManualStatus = (transaction, {cardId, status}) => {
-  const time = createEventTime();
   const card = transaction.getRecord('card', cardId);
+  const time = createDecisionTime(card);
   return changeCardStatus(
     transaction,
     {...card, statusSetBy: 'manual', statusChangedAt: time.at},
@@ -29,13 +35,13 @@ export const storeEarnedStatus = async (transaction, cardId) => {
   return changeCardStatus(
     transaction,
     {...card, statusSetBy: 'auto'},
-    {toStatus: status, setBy: 'manual'},
+    {toStatus: status, setBy: 'manual', time: createDecisionTime(card)},
   );
 };
 
 export const storeReopenedCard = (transaction, cardId) => {
-  const time = createEventTime();
   const card = transaction.getRecord('card', cardId);
+  const time = createDecisionTime(card);
   return changeCardStatus(
     transaction,
     {...card, statusSetBy: 'auto', reopenedAt: time.at},

@@ -1,5 +1,7 @@
 import {recordAbcEvent} from '~/store/session/sessionActions';
+import {createMemoryServer} from '~testing/createMemoryServer';
 import {startApp} from '~testing/startApp';
+import {startDevice, syncInTurn} from '~testing/startDevice';
 
 import {
   addQuickFillItem,
@@ -58,6 +60,19 @@ it('stores a suggestion under the same id on two devices', async () => {
     ids.push(...Object.keys(store.getState().records.quickFillItem));
   }
   expect(ids).toEqual([expect.any(String), ids[0]]);
+});
+
+it('keeps a renamed suggestion when a stale device first uses it', async () => {
+  const server = createMemoryServer();
+  const tablet = await startDevice(server);
+  const phone = await startDevice(server, {isOnline: false});
+  await tablet.dispatch(
+    renameQuickFillItem({item: getItems(tablet.store)[0], text: 'Sobbing'}),
+  );
+  await recordBehavior(phone.store, 'Crying');
+  phone.network.isOnline = true;
+  await syncInTurn(tablet, phone);
+  expect(getTexts(phone.store)[0]).toBe('Sobbing');
 });
 
 it('adds an item', async () => {

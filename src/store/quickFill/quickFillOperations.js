@@ -35,7 +35,7 @@ export const countItemUse = async (transaction, list, text) => {
   await transaction.save(
     'quickFillItem',
     {...item, useCount: item.useCount + 1},
-    {isAutomatic: transaction.getRecord('quickFillItem', item.id) !== null},
+    {isAutomatic: true},
   );
   return item.text;
 };

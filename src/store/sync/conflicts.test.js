@@ -3,7 +3,7 @@ import {saveCardWithImages} from '~/store/media/mediaSlice';
 import {archiveCard, setCardStatus} from '~/store/program/programActions';
 import {undoTrial} from '~/store/session/sessionActions';
 import {createMemoryServer} from '~testing/createMemoryServer';
-import {startDevice} from '~testing/startDevice';
+import {startDevice, syncInTurn} from '~testing/startDevice';
 import {
   CARD,
   CHILD,
@@ -31,12 +31,6 @@ beforeEach(async () => {
 });
 
 afterEach(() => jest.useRealTimers());
-
-const syncInTurn = async (first, second) => {
-  for (const device of [first, second, first, second]) {
-    await device.sync();
-  }
-};
 
 const getCards = () =>
   [tablet, phone].map(device => device.getRecord('card', CARD.id));

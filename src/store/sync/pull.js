@@ -2,6 +2,7 @@ import chunk from 'lodash/chunk';
 import groupBy from 'lodash/groupBy';
 
 import {getChanges} from '~/http/syncApi';
+import {restoreManualStatus} from '~/services/manualStatus';
 import {getChangeKey, isDayEntity} from '~/store/persistence/entities';
 import {getDayKey} from '~/store/persistence/keys';
 
@@ -26,23 +27,35 @@ const slicePage = changes =>
     chunk(group, group.every(isDayUpsert) ? DAY_UPSERT_SLICE_SIZE : SLICE_SIZE),
   );
 
+/** Queues the local status of a card again if the pulled version comes from a stale edit. */
+const keepManualStatus = async (transaction, pulledCard, localCard) => {
+  const card = restoreManualStatus(pulledCard, localCard);
+  if (card) {
+    await transaction.save('card', card, {isAutomatic: true});
+  }
+};
+
 const applyChanges = async (transaction, changes) => {
   const pendingKeys = await transaction.readPendingChangeKeys();
   const syncErrors = indexSyncErrors(transaction);
   const changedRecords = [];
   for (const change of changes) {
+    const {entity, id, op} = change;
     const changeKey = getChangeKey(change);
+    const syncError = syncErrors[changeKey];
+    const localCard = entity === 'card' && transaction.getRecord(entity, id);
     // Once the pending change is pushed, the server holds it or sends the winner again.
     const record =
-      change.op === 'upsert' && pendingKeys.has(changeKey)
+      op === 'upsert' && pendingKeys.has(changeKey)
         ? null
         : await transaction.applyRemoteChange(change);
     if (record) {
-      changedRecords.push({entity: change.entity, record});
+      changedRecords.push({entity, record});
     }
-    const syncError = syncErrors[changeKey];
     if (syncError?.state === 'restoring') {
       transaction.setValue(syncError.key, null);
+    } else if (record && localCard) {
+      await keepManualStatus(transaction, record, localCard);
     }
   }
   await queueEvaluation(transaction, changedRecords);
