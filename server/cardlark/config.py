@@ -11,7 +11,7 @@ TRUSTED_PROXY_COUNT = 0
 
 SQLALCHEMY_ENGINE_OPTIONS = {
     "hide_parameters": True,
-    "pool_pre_ping": True,
+    "pool_recycle": 300,  # Before a firewall drops the idle connection.
     "pool_size": 10,
     "max_overflow": 5,
     "pool_timeout": 15,
@@ -37,6 +37,7 @@ MEDIA_ALLOWED_LOOPBACK_HOST = None  # One "host:port" that /media/from-url may r
 COMPRESS_ALGORITHM = ["gzip"]
 COMPRESS_MIMETYPES = ["application/json"]
 COMPRESS_LEVEL = 4
+COMPRESS_MIN_SIZE = 1000  # A smaller response fits in one packet.
 
 SOCKETIO_ASYNC_MODE = "threading"  # Entry points that run under gunicorn set "gevent".
 SOCKETIO_CLIENT_MANAGER = None

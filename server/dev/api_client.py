@@ -14,9 +14,9 @@ TIMEOUT_SEC = 60
 class ApiClient:
     """One device. Every method raises requests.RequestException unless the response is a 2xx."""
 
-    def __init__(self, api_url: str, token: str = "") -> None:
+    def __init__(self, api_url: str) -> None:
         self.api_url = api_url
-        self.token = token
+        self.token = ""
         self._session = requests.Session()
         self._session.trust_env = False
 

@@ -5,8 +5,8 @@ from contextlib import ExitStack
 import pytest
 
 from dev.api_client import ApiClient
+from dev.deployment import Deployment
 from dev.factories import build_upsert
-from fault_tests.deployment import Deployment
 
 
 @pytest.fixture

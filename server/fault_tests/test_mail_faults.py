@@ -4,9 +4,9 @@ from threading import Event
 
 import pytest
 
+from dev.deployment import kill_process_tree
 from dev.factories import build_report_request
 from dev.processes import wait_until
-from fault_tests.deployment import kill_process_tree
 from fault_tests.helpers import build_trials, catch_error_response
 
 RECIPIENT = "supervisor@example.com"

@@ -10,15 +10,23 @@ import pytest
 import requests
 
 from dev.api_client import ApiClient
+from dev.deployment import kill_process_tree
 from dev.factories import build_deletion, build_upsert
 from dev.processes import wait_until
-from fault_tests.deployment import kill_process_tree
 from fault_tests.helpers import build_trials, catch_error_response
 
 OTHER_CONNECTIONS = (
     "pg_stat_activity WHERE datname = current_database() AND pid <> pg_backend_pid()"
 )
 BLOCKED_CONNECTIONS = f"{OTHER_CONNECTIONS} AND wait_event_type = 'Lock'"
+
+
+@pytest.fixture
+def second_device(deployment, device):
+    """Another device of the account of `device`, on another API process."""
+    client = ApiClient(deployment.start_api()[0])
+    client.sign_in(deployment.mailbox, "parent@example.com")
+    return client
 
 
 @contextmanager
@@ -41,8 +49,7 @@ def listen_for_change(client):
         socket.disconnect()
 
 
-def test_notification_crosses_between_two_api_processes(deployment, device):
-    second_device = ApiClient(deployment.start_api()[0], device.token)
+def test_notification_crosses_between_two_api_processes(deployment, device, second_device):
     trials = build_trials(1)
 
     with listen_for_change(second_device) as changed:
@@ -111,9 +118,7 @@ def test_redis_unresponsive(deployment, device):
     assert device.pull_records("trial") == trials
 
 
-def test_notifications_resume_when_redis_returns(deployment, device):
-    second_device = ApiClient(deployment.start_api()[0], device.token)
-
+def test_notifications_resume_when_redis_returns(deployment, device, second_device):
     with listen_for_change(second_device) as changed:
         kill_process_tree(deployment.redis_process)
         device.push(build_trials(1))

@@ -7,9 +7,16 @@ from cardlark.auth.accounts import delete_account, get_or_create_account
 from cardlark.auth.codes import consume_code, send_code
 from cardlark.auth.hashing import compute_hmac
 from cardlark.auth.schemas import CodeRequestSchema, VerifyRequestSchema, VerifyResponseSchema
-from cardlark.auth.tokens import get_account_id, issue_token, require_account, revoke_current_token
+from cardlark.auth.tokens import (
+    get_account_id,
+    get_token_id,
+    issue_token,
+    require_account,
+    revoke_current_token,
+)
 from cardlark.database import db
 from cardlark.extensions import limiter
+from cardlark.sync.notifications import notify_devices
 
 blueprint = Blueprint("auth", __name__)
 
@@ -52,4 +59,6 @@ def log_out() -> None:
 @blueprint.response(204)
 def delete_current_account() -> None:
     """Erase the account with all of its records, images and tokens."""
-    delete_account(get_account_id())
+    account_id = get_account_id()
+    with notify_devices(account_id, get_token_id()):
+        delete_account(account_id)

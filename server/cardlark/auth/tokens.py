@@ -1,6 +1,6 @@
 """Bearer tokens: issuing, verifying and revoking."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Sequence
 from datetime import UTC, datetime
 from typing import Any
 from uuid import UUID, uuid4
@@ -16,6 +16,7 @@ from flask_jwt_extended import (
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
 from sqlalchemy import bindparam, delete, select
+from sqlalchemy.exc import DBAPIError
 
 from cardlark.api import Blueprint
 from cardlark.auth.models import AccessToken, DeletedAccount
@@ -24,6 +25,9 @@ from cardlark.errors import UnauthorizedError
 from cardlark.extensions import jwt
 
 _SELECT_TOKEN = select(AccessToken.id).filter_by(id=bindparam("token_id"))
+_SELECT_ACCOUNT_TOKENS = select(AccessToken.id).where(
+    AccessToken.account_id == bindparam("account_id"), AccessToken.expires_at > bindparam("now")
+)
 
 
 def require_account(view: Callable[..., Any]) -> Any:
@@ -37,6 +41,17 @@ def get_account_id() -> UUID:
     return UUID(get_jwt_identity())
 
 
+def get_token_id() -> UUID:
+    """Return the token of the current request, which identifies the device."""
+    return UUID(get_jwt()["jti"])
+
+
+def list_token_ids(account_id: UUID) -> Sequence[UUID]:
+    """Return the account's tokens that are neither revoked nor expired."""
+    parameters = {"account_id": account_id, "now": datetime.now(UTC)}
+    return db.session.connection().scalars(_SELECT_ACCOUNT_TOKENS, parameters).all()
+
+
 def issue_token(account_id: UUID) -> str:
     token_id = uuid4()
     expires_at = datetime.now(UTC) + current_app.config["JWT_ACCESS_TOKEN_EXPIRES"]
@@ -46,37 +61,49 @@ def issue_token(account_id: UUID) -> str:
 
 
 def revoke_current_token() -> None:
-    db.session.execute(delete(AccessToken).filter_by(id=UUID(get_jwt()["jti"])))
+    db.session.execute(delete(AccessToken).filter_by(id=get_token_id()))
     db.session.commit()
 
 
 def verify_token(token: object) -> UUID | None:
-    """Return the account of a valid token that arrived outside an HTTP header, else None."""
+    """Return the id of a valid token that arrived outside an HTTP header, else None."""
     if not isinstance(token, str) or not token.isascii():
         return None
     try:
         claims = decode_token(token)
     except (JWTExtendedException, PyJWTError):
         return None
-    return None if _is_revoked({}, claims) else UUID(claims["sub"])
+    return None if _is_revoked({}, claims) else UUID(claims["jti"])
 
 
 @jwt.token_in_blocklist_loader
 def _is_revoked(_header: dict[str, Any], claims: dict[str, Any]) -> bool:
+    token_id = UUID(claims["jti"])
+    try:
+        return not _is_token_stored(token_id)
+    except DBAPIError as error:
+        # As a request's first query, this one finds a dropped connection, and SQLAlchemy then
+        # replaces the whole pool. pool_pre_ping would add a round trip to every checkout instead.
+        if not error.connection_invalidated:
+            raise
+        return not _is_token_stored(token_id)
+
+
+def _is_token_stored(token_id: UUID) -> bool:
     # A short-lived connection: db.session would hold one while a slow client sends its body.
     with db.engine.connect().execution_options(**AUTOCOMMIT) as connection:
-        return connection.scalar(_SELECT_TOKEN, {"token_id": UUID(claims["jti"])}) is None
+        return connection.scalar(_SELECT_TOKEN, {"token_id": token_id}) is not None
 
 
+@jwt.expired_token_loader
 @jwt.revoked_token_loader
-def _reject_revoked_token(_header: dict[str, Any], claims: dict[str, Any]) -> Response:
+def _reject_signed_token(_header: dict[str, Any], claims: dict[str, Any]) -> Response:
     if db.session.get(DeletedAccount, UUID(claims["sub"])):
         return UnauthorizedError(is_account_deleted=True).to_response()
     return UnauthorizedError().to_response()
 
 
-@jwt.expired_token_loader
 @jwt.invalid_token_loader
 @jwt.unauthorized_loader
-def _reject_token(*_details: object) -> Response:
+def _reject_malformed_token(_reason: str) -> Response:
     return UnauthorizedError().to_response()

@@ -1,13 +1,13 @@
 from typing import Any
 from uuid import UUID
 
-from flask import Response, current_app, request, send_file
+from flask import Response, request, send_file
 from werkzeug.datastructures import FileStorage
 
 from cardlark.api import Blueprint
+from cardlark.auth.rate_limits import limit_per_account
 from cardlark.auth.tokens import get_account_id, require_account
 from cardlark.errors import ApiError
-from cardlark.extensions import limiter
 from cardlark.media.fetching import fetch_image
 from cardlark.media.images import MAX_FILE_BYTES, convert_to_jpeg
 from cardlark.media.schemas import ImageUploadSchema, ImageUrlSchema, StoredImageSchema
@@ -16,12 +16,6 @@ from cardlark.media.storage import get_image_path, store_image
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
 
 blueprint = Blueprint("media", __name__)
-
-
-def _limit_per_account(config_key: str) -> Any:
-    return limiter.limit(
-        lambda: current_app.config[config_key], key_func=lambda: str(get_account_id())
-    )
 
 
 def _convert_and_store(content: bytes) -> dict[str, Any]:
@@ -38,7 +32,7 @@ def raise_upload_body_limit() -> None:
 
 @blueprint.post("/media")
 @require_account
-@_limit_per_account("UPLOAD_RATE_LIMIT_PER_ACCOUNT")
+@limit_per_account("UPLOAD_RATE_LIMIT_PER_ACCOUNT")
 @blueprint.arguments(ImageUploadSchema, location="files", as_kwargs=True)
 @blueprint.response(200, StoredImageSchema)
 def upload_image(file: FileStorage) -> dict[str, Any]:
@@ -48,7 +42,7 @@ def upload_image(file: FileStorage) -> dict[str, Any]:
 
 @blueprint.post("/media/from-url")
 @require_account
-@_limit_per_account("URL_FETCH_RATE_LIMIT_PER_ACCOUNT")
+@limit_per_account("URL_FETCH_RATE_LIMIT_PER_ACCOUNT")
 @blueprint.arguments(ImageUrlSchema, as_kwargs=True)
 @blueprint.response(200, StoredImageSchema)
 def import_image(url: str) -> dict[str, Any]:

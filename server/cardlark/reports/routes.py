@@ -1,8 +1,8 @@
-from flask import current_app, request
+from flask import request
 
 from cardlark.api import Blueprint, read_json_body
+from cardlark.auth.rate_limits import limit_per_account
 from cardlark.auth.tokens import get_account_id, require_account
-from cardlark.extensions import limiter
 from cardlark.reports.queueing import queue_report
 from cardlark.reports.schemas import ReportResponseSchema, parse_report_request
 from cardlark.reports.tasks import notify_worker
@@ -14,10 +14,7 @@ blueprint = Blueprint("reports", __name__)
 
 @blueprint.post("/reports/send")
 @require_account
-@limiter.limit(
-    lambda: current_app.config["REPORT_RATE_LIMIT_PER_ACCOUNT"],
-    key_func=lambda: str(get_account_id()),
-)
+@limit_per_account("REPORT_RATE_LIMIT_PER_ACCOUNT")
 @blueprint.doc(
     requestBody={"required": True, "content": {"application/json": {"schema": "ReportRequest"}}}
 )

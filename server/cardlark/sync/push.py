@@ -17,7 +17,7 @@ from cardlark.sync.changes import Change, get_child_id, parse_change
 from cardlark.sync.entities import ENTITIES
 from cardlark.sync.merge import resolve_upserts
 from cardlark.sync.models import Child, Image, Tombstone
-from cardlark.sync.notifications import notify_account
+from cardlark.sync.notifications import notify_devices
 from cardlark.sync.revisions import lock_account
 from cardlark.sync.tables import RECORD_TABLES, TOMBSTONE_TABLE
 
@@ -26,7 +26,7 @@ RecordKey = tuple[str, str]
 _SELECT_CHILD_IDS = select(Child.id).filter_by(account_id=bindparam("account_id"))
 
 
-def push_changes(account_id: UUID, items: list[Any]) -> dict[str, Any]:
+def push_changes(account_id: UUID, token_id: UUID, items: list[Any]) -> dict[str, Any]:
     """Apply the valid items, and return the response body with one result per item."""
     parsed_items = [parse_change(item) for item in items]
     account = lock_account(account_id)
@@ -36,11 +36,12 @@ def push_changes(account_id: UUID, items: list[Any]) -> dict[str, Any]:
 
     batch = _Batch(account, [item for item in parsed_items if not isinstance(item, ApiError)])
     batch.apply()
-    has_changed = account.revision != initial_revision
-    db.session.commit()
+    if account.revision == initial_revision:
+        db.session.commit()
+    else:
+        with notify_devices(account_id, token_id):
+            db.session.commit()
 
-    if has_changed:
-        notify_account(account_id)
     if batch.deleted_storage_keys:
         images_deleted.send(account_id, storage_keys=batch.deleted_storage_keys)
     errors = [

@@ -2,7 +2,7 @@ from flask import Response, jsonify, request
 from pydantic_core import to_json
 
 from cardlark.api import Blueprint, read_json_body
-from cardlark.auth.tokens import get_account_id, require_account
+from cardlark.auth.tokens import get_account_id, get_token_id, require_account
 from cardlark.errors import ApiError
 from cardlark.sync.changes import parse_batch
 from cardlark.sync.pull import pull_changes
@@ -32,7 +32,7 @@ def push_batch() -> Response:
     items = parse_batch(read_json_body(request))
     if len(items) > MAX_BATCH_SIZE:
         raise ApiError(413, "payload_too_large", f"changes has more than {MAX_BATCH_SIZE} items.")
-    return jsonify(push_changes(get_account_id(), items))
+    return jsonify(push_changes(get_account_id(), get_token_id(), items))
 
 
 @blueprint.get("/sync")

@@ -5,7 +5,7 @@ from datetime import UTC, datetime
 from cardlark.auth.models import Account
 from cardlark.database import db
 from cardlark.sync.models import Record
-from cardlark.sync.notifications import notify_account
+from cardlark.sync.notifications import notify_devices
 from cardlark.sync.revisions import allocate_revisions
 
 
@@ -15,9 +15,9 @@ def commit_server_record(locked_account: Account, record: Record) -> None:
     Call `lock_account` before reading or modifying the record. Its child cannot then be deleted,
     nor the record be written by anyone else, until this commit.
     """
-    account_id = record.account_id = locked_account.id
+    record.account_id = locked_account.id
     record.revision = allocate_revisions(locked_account, 1)[0]
     record.updated_at = datetime.now(UTC)
     db.session.add(record)
-    db.session.commit()
-    notify_account(account_id)
+    with notify_devices(locked_account.id):
+        db.session.commit()

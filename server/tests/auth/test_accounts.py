@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 from sqlalchemy import delete, select
 
 from cardlark.auth.models import Account
@@ -45,6 +47,24 @@ def test_other_devices_learn_of_the_deletion(app, mailbox, client):
 
     response = second_device.get("/sync")
     assert (response.status_code, response.json["error"]["isAccountDeleted"]) == (401, True)
+
+
+def test_device_with_an_expired_token_learns_of_the_deletion(clock, client):
+    client.delete("/account")
+    clock.shift(timedelta(days=91))
+
+    assert client.get("/sync").json["error"].get("isAccountDeleted") is True
+
+
+def test_old_device_cannot_push_into_a_recreated_account(app, mailbox, client):
+    old_device = create_signed_in_client(app, mailbox, "parent@example.com")
+    client.delete("/account")
+    new_client = create_signed_in_client(app, mailbox, "parent@example.com")
+
+    response = old_device.post("/sync", json={"changes": [build_upsert("child")]})
+
+    assert (response.status_code, response.json["error"]["isAccountDeleted"]) == (401, True)
+    assert pull(new_client)["changes"] == []
 
 
 def test_signing_in_after_deletion_creates_another_account(app, mailbox, client):
