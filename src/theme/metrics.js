@@ -1,4 +1,12 @@
-export const spacing = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32};
+export const spacing = {
+  xs: 4,
+  sm: 8,
+  md: 12,
+  lg: 16,
+  xl: 24,
+  xxl: 32,
+  tile: 20,
+};
 
 export const radii = {control: 12, tile: 16, sheet: 24, pill: 999};
 

@@ -1,15 +1,13 @@
 import {format} from 'date-fns/format';
 
+import {formatShare} from '~/localization/formatNumber';
 import {PROMPTS} from '~/services/constants';
 import {PRESET_RANGES, resolveRange} from '~/services/dateRange';
 import {getCardLabel} from '~/services/program';
 import {parseLocalDate} from '~/utils/dates';
 
-import {formatShortDate} from '~/localization/formatDate';
+import {formatLocalDate} from '~/localization/formatDate';
 import {t} from '~/localization';
-
-export const formatLocalDate = localDate =>
-  formatShortDate(parseLocalDate(localDate));
 
 export const formatRange = range => {
   if (range in PRESET_RANGES) {
@@ -25,7 +23,7 @@ export const formatRange = range => {
 /** Returns "80% · 16 of 20". */
 export const formatPercentOf = (count, total) =>
   t('graphs.percentOf', {
-    percent: t('graphs.percent', {percent: Math.round((count * 100) / total)}),
+    percent: formatShare(count, total),
     count,
     total,
   });

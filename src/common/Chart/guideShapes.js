@@ -3,6 +3,7 @@ import range from 'lodash/range';
 import truncate from 'lodash/truncate';
 
 import {t} from '~/localization';
+import {formatPercent} from '~/localization/formatNumber';
 import {shiftLocalDate} from '~/services/dateRange';
 import {colors, tones} from '~/theme';
 import {parseLocalDate} from '~/utils/dates';
@@ -38,7 +39,7 @@ const createValueAxis = ({isPercent}, {plot, valueTicks, getY}) =>
   valueTicks.flatMap(value => [
     createHorizontalLine(plot, getY(value), {stroke: colors.divider}),
     createText(
-      isPercent ? t('graphs.percent', {percent: value}) : String(value),
+      isPercent ? formatPercent(value) : String(value),
       plot.left - LABEL_GAP,
       getY(value) + 4,
       {textAnchor: 'end'},
@@ -70,7 +71,7 @@ const createGoalLine = ({goal}, {plot, getY}) =>
       ]
     : [];
 
-export const getMarkerLabel = marker =>
+const getMarkerLabel = marker =>
   marker.label ?? t(`teaching.sessionTypes.${marker.sessionType}`);
 
 /** A marker's line stands just before its day. Its label is cut to end before the next marker. */

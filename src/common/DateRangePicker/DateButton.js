@@ -1,9 +1,9 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import {useState} from 'react';
 
-import {formatLocalDate} from '~/common/Chart/formatGraph';
 import {Chip} from '~/common/Chip/Chip';
 import {DatePickerDialog} from '~/common/DatePickerDialog/DatePickerDialog';
+import {formatLocalDate} from '~/localization/formatDate';
 
 const MIN_DATE = '2000-01-01';
 

@@ -6,8 +6,6 @@ import {Heading} from '~/common/Text/Text';
 import {t} from '~/localization';
 import {colors, spacing} from '~/theme';
 
-const PADDING = spacing.lg + spacing.xs;
-
 /** The title, body and footer of a dialog or sheet. Turn `isScrollable` off when `children` hold their own list. */
 export const Panel = ({
   title,
@@ -41,16 +39,16 @@ const styles = StyleSheet.create({
   panel: {flexShrink: 1, backgroundColor: colors.surface},
   header: {
     paddingTop: spacing.md,
-    paddingLeft: PADDING,
+    paddingLeft: spacing.tile,
     paddingRight: spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
   },
   title: {flex: 1},
-  body: {padding: PADDING, paddingTop: spacing.xs, gap: spacing.lg},
+  body: {padding: spacing.tile, paddingTop: spacing.xs, gap: spacing.lg},
   fixedBody: {flexGrow: 1, flexShrink: 1},
   footer: {
-    padding: PADDING,
+    padding: spacing.tile,
     paddingTop: spacing.sm,
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -24,5 +24,5 @@ export const tileStyle = {
 };
 
 const styles = StyleSheet.create({
-  content: {padding: spacing.lg + spacing.xs, gap: spacing.lg},
+  content: {padding: spacing.tile, gap: spacing.lg},
 });

@@ -2,8 +2,6 @@ import {StyleSheet} from 'react-native';
 
 import {colors, spacing} from '~/theme';
 
-const TILE_PADDING = spacing.lg + spacing.xs;
-
 export const styles = StyleSheet.create({
   appBar: {
     paddingBottom: spacing.md,
@@ -18,8 +16,8 @@ export const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap'},
   cell: {paddingHorizontal: spacing.sm, paddingBottom: spacing.lg},
   tileFrame: {flexGrow: 1},
-  tile: {flexGrow: 1, padding: TILE_PADDING, gap: spacing.md},
-  edit: {position: 'absolute', top: TILE_PADDING, right: TILE_PADDING},
+  tile: {flexGrow: 1, padding: spacing.tile, gap: spacing.md},
+  edit: {position: 'absolute', top: spacing.tile, right: spacing.tile},
   badges: {
     flexGrow: 1,
     flexDirection: 'row',

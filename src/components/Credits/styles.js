@@ -1,14 +1,8 @@
 import {StyleSheet} from 'react-native';
 
-import {colors, sizes, spacing} from '~/theme';
+import {colors, spacing} from '~/theme';
 
 export const styles = StyleSheet.create({
-  column: {
-    width: '100%',
-    maxWidth: sizes.form + 2 * spacing.xl,
-    alignSelf: 'center',
-  },
-  content: {paddingBottom: spacing.xl, gap: spacing.lg},
   row: {
     paddingVertical: spacing.md,
     flexDirection: 'row',

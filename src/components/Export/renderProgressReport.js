@@ -2,11 +2,12 @@ import {format} from 'date-fns/format';
 
 import {
   formatGoal,
-  formatLocalDate,
   formatPercentOf,
   formatRecordName,
 } from '~/common/Chart/formatGraph';
 import {t} from '~/localization';
+import {formatLocalDate} from '~/localization/formatDate';
+import {formatNumber} from '~/localization/formatNumber';
 import {getCreditedCount} from '~/services/mastery';
 import {getCardLabel} from '~/services/program';
 import {CURRENT_LEVEL_DAY_COUNT} from '~/services/progressReport';
@@ -25,7 +26,7 @@ const formatScore = (count, {trialCount}) =>
     : t('dataExport.pdf.notMeasured');
 
 const formatTrialTotal = ({trialCount, correctionCount}) =>
-  t('dataExport.pdf.number', {number: trialCount + correctionCount});
+  formatNumber(trialCount + correctionCount);
 
 /** `valuesByKey` maps a label's key under `dataExport.pdf` to its figure. */
 const renderFigures = valuesByKey =>

@@ -3,12 +3,11 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import Share from 'lucide-react-native/icons/share';
 import {useRef, useState} from 'react';
 import {ScrollView, View} from 'react-native';
-import {useDispatch, useSelector} from 'react-redux';
+import {useSelector} from 'react-redux';
 
 import {Button} from '~/common/Button/Button';
 import {EmptyState} from '~/common/EmptyState/EmptyState';
-import {ErrorState} from '~/common/EmptyState/ErrorState';
-import {LoadingState} from '~/common/EmptyState/LoadingState';
+import {PendingHistory} from '~/common/EmptyState/PendingHistory';
 import {Text} from '~/common/Text/Text';
 import {ChildTabScreen} from '~/components/ChildHome/ChildTabScreen';
 import {ExportDialog} from '~/components/Export/ExportDialog';
@@ -17,8 +16,6 @@ import {useLayout} from '~/hooks/useLayout';
 import {t} from '~/localization';
 import {TABS} from '~/navigation/routes';
 import {selectGraphSource} from '~/store/graphs/graphsSelectors';
-import {selectHasHistoryFailed} from '~/store/history/historySelectors';
-import {historyRequested} from '~/store/history/historySlice';
 import {tones} from '~/theme';
 
 import {GraphPanel} from './GraphPanel';
@@ -104,18 +101,12 @@ const GraphWorkspace = ({source}) => {
 
 export const Graphs = ({navigation}) => {
   const child = useChild();
-  const dispatch = useDispatch();
   const source = useSelector(state => selectGraphSource(state, child.id));
-  const hasFailed = useSelector(selectHasHistoryFailed);
 
   if (!source) {
     return (
       <ChildTabScreen title={TITLE}>
-        {hasFailed ? (
-          <ErrorState onRetry={() => dispatch(historyRequested(child.id))} />
-        ) : (
-          <LoadingState />
-        )}
+        <PendingHistory />
       </ChildTabScreen>
     );
   }

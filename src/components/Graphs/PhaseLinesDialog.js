@@ -6,7 +6,7 @@ import {z} from 'zod';
 
 import {Button} from '~/common/Button/Button';
 import {IconButton} from '~/common/Button/IconButton';
-import {formatGraphTarget, formatLocalDate} from '~/common/Chart/formatGraph';
+import {formatGraphTarget} from '~/common/Chart/formatGraph';
 import {ChipGroup} from '~/common/Chip/ChipGroup';
 import {DateButton} from '~/common/DateRangePicker/DateButton';
 import {createRequiredTextSchema} from '~/common/Field/schemas';
@@ -18,6 +18,7 @@ import {Text} from '~/common/Text/Text';
 import {useCommand} from '~/hooks/useCommand';
 import {useToday} from '~/hooks/useToday';
 import {t} from '~/localization';
+import {formatLocalDate} from '~/localization/formatDate';
 import {
   addGraphAnnotation,
   deleteGraphAnnotation,

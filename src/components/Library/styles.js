@@ -5,8 +5,6 @@ import {colors, radii, spacing} from '~/theme';
 
 export const CELL_PADDING = 6;
 
-const PANE_PADDING = spacing.lg + spacing.xs;
-
 export const styles = StyleSheet.create({
   tabletSearch: {width: '44%'},
   phoneSearch: {marginHorizontal: spacing.lg, marginBottom: spacing.sm},
@@ -57,8 +55,8 @@ export const styles = StyleSheet.create({
     marginBottom: spacing.xl,
     overflow: 'hidden',
   },
-  paneContent: {padding: PANE_PADDING, paddingBottom: spacing.sm},
-  paneAction: {margin: PANE_PADDING, marginTop: spacing.md},
+  paneContent: {padding: spacing.tile, paddingBottom: spacing.sm},
+  paneAction: {margin: spacing.tile, marginTop: spacing.md},
   sheetAction: {flexGrow: 1},
   facts: {marginBottom: spacing.md},
 });

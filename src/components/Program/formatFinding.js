@@ -1,7 +1,7 @@
 import {t} from '~/localization';
-import {formatShortDate} from '~/localization/formatDate';
+import {formatLocalDate} from '~/localization/formatDate';
+import {formatPercent} from '~/localization/formatNumber';
 import {getCardLabel} from '~/services/program';
-import {parseLocalDate} from '~/utils/dates';
 
 const MAX_LABEL_COUNT = 3;
 
@@ -19,7 +19,7 @@ const getTextValues = finding => {
       return {
         count: finding.cards.length,
         labels: formatCardLabels(finding.cards),
-        date: formatShortDate(parseLocalDate(finding.dueDate)),
+        date: formatLocalDate(finding.dueDate),
       };
     case 'position_bias':
       return {position: t(`program.attention.positions.${finding.position}`)};
@@ -27,7 +27,7 @@ const getTextValues = finding => {
       return {
         label: getCardLabel(finding.card),
         skillName: finding.skill.name,
-        percents: finding.percents?.map(percent => `${percent}%`).join(', '),
+        percents: finding.percents?.map(formatPercent).join(', '),
       };
   }
 };

@@ -62,5 +62,5 @@ export const styles = StyleSheet.create({
   starterTile: {...tileStyle, overflow: 'hidden'},
   starterSkills: {flexGrow: 1, gap: spacing.xs},
   starterSkill: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  starterBody: {flexGrow: 1, padding: spacing.lg + spacing.xs, gap: spacing.md},
+  starterBody: {flexGrow: 1, padding: spacing.tile, gap: spacing.md},
 });

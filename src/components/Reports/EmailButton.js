@@ -21,7 +21,7 @@ export const EmailButton = ({date, reportSend, disabled}) => {
   const closeDialog = () => setDialog(null);
   const queueEmail = () => queueReport({childId: child.id, date});
 
-  const handlePress = () => {
+  const requestEmail = () => {
     if (child.reportRecipients.length === 0) {
       setDialog('recipients');
     } else if (reportSend?.status !== 'pending' && reportSend?.sentCount > 0) {
@@ -39,7 +39,7 @@ export const EmailButton = ({date, reportSend, disabled}) => {
         label={t('reports.email.send')}
         disabled={disabled}
         style={!isTablet && styles.grow}
-        onPress={handlePress}
+        onPress={requestEmail}
       />
       {dialog === 'recipients' && (
         <RecipientsDialog onSend={queueEmail} onClose={closeDialog} />

@@ -1,14 +1,12 @@
-import Check from 'lucide-react-native/icons/check';
 import Flag from 'lucide-react-native/icons/flag';
 import Gift from 'lucide-react-native/icons/gift';
-import Minus from 'lucide-react-native/icons/minus';
 import Pencil from 'lucide-react-native/icons/pencil';
-import X from 'lucide-react-native/icons/x';
 import {memo} from 'react';
 import {View} from 'react-native';
 
 import {STATUS_ICONS, StatusBadge} from '~/common/Badge/StatusBadge';
 import {IconCircle} from '~/common/IconCircle/IconCircle';
+import {RESULT_ICONS} from '~/common/IconCircle/resultIcons';
 import {Text} from '~/common/Text/Text';
 import {Touchable} from '~/common/Touchable/Touchable';
 import {useLayout} from '~/hooks/useLayout';
@@ -20,7 +18,6 @@ import {describeEvent} from './eventText';
 import {styles} from './styles';
 
 const TIME_WIDTH = 80;
-const RESULT_ICONS = {correct: Check, incorrect: X, no_response: Minus};
 
 const getSymbol = ({entity, result, toStatus}) => {
   switch (entity) {

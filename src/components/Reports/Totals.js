@@ -4,36 +4,31 @@ import {View} from 'react-native';
 import {Text} from '~/common/Text/Text';
 import {useLayout} from '~/hooks/useLayout';
 import {t} from '~/localization';
+import {formatNumber, formatShare} from '~/localization/formatNumber';
 
 import {styles} from './styles';
 
-const formatCount = value => t('reports.totals.number', {value});
-
-const formatIndependentPercent = ({independentCorrectCount, trialCount}) =>
-  trialCount === 0
-    ? t('reports.totals.noValue')
-    : t('reports.totals.percent', {
-        value: Math.round((independentCorrectCount * 100) / trialCount),
-      });
-
 const listTotals = summary => [
   {
-    value: formatCount(summary.totalTrialCount),
+    value: formatNumber(summary.totalTrialCount),
     label:
       summary.totalTrialCount === 1
         ? t('reports.totals.singleTrial')
         : t('reports.totals.trials', {count: summary.sessionCount}),
   },
   {
-    value: formatIndependentPercent(summary.counts),
+    value: formatShare(
+      summary.counts.independentCorrectCount,
+      summary.counts.trialCount,
+    ),
     label: t('reports.totals.independent'),
   },
   {
-    value: formatCount(summary.reinforcerCount),
+    value: formatNumber(summary.reinforcerCount),
     label: t('reports.totals.reinforcers', {count: summary.reinforcerCount}),
   },
   {
-    value: formatCount(summary.behaviorCount),
+    value: formatNumber(summary.behaviorCount),
     label: t('reports.totals.behaviors', {count: summary.behaviorCount}),
   },
 ];

@@ -3,7 +3,6 @@ import {StyleSheet} from 'react-native';
 import {tileStyle} from '~/common/Tile/Tile';
 import {colors, fonts, radii, sizes, spacing} from '~/theme';
 
-const TILE_PADDING = spacing.lg + spacing.xs;
 const row = {flexDirection: 'row', alignItems: 'center', gap: spacing.md};
 const topDivider = {borderTopWidth: 1, borderTopColor: colors.divider};
 
@@ -48,7 +47,7 @@ export const styles = StyleSheet.create({
     paddingVertical: spacing.md + 2,
   },
 
-  cell: {paddingHorizontal: TILE_PADDING, backgroundColor: colors.surface},
+  cell: {paddingHorizontal: spacing.tile, backgroundColor: colors.surface},
   firstCell: {
     borderTopLeftRadius: radii.tile,
     borderTopRightRadius: radii.tile,
@@ -59,7 +58,7 @@ export const styles = StyleSheet.create({
     borderBottomRightRadius: radii.tile,
   },
   headingRow: {
-    paddingTop: TILE_PADDING,
+    paddingTop: spacing.tile,
     paddingBottom: spacing.md,
     flexDirection: 'row',
     flexWrap: 'wrap',

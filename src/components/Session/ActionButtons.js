@@ -2,13 +2,13 @@ import Flag from 'lucide-react-native/icons/flag';
 import Gift from 'lucide-react-native/icons/gift';
 import {View} from 'react-native';
 
+import {RESULT_ICONS} from '~/common/IconCircle/resultIcons';
 import {Text} from '~/common/Text/Text';
 import {Touchable} from '~/common/Touchable/Touchable';
 import {t} from '~/localization';
 import {colors} from '~/theme';
 
 import {controlStyles as styles} from './controlStyles';
-import {RESULT_ICONS} from './resultIcons';
 import {useSessionLayout} from './useSessionLayout';
 
 const SCORE_COLORS = {

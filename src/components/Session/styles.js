@@ -16,7 +16,7 @@ export const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   tabletFrame: {
-    paddingHorizontal: spacing.lg + spacing.xs,
+    paddingHorizontal: spacing.tile,
     paddingTop: spacing.md,
     paddingBottom: spacing.lg,
   },

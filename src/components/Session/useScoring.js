@@ -1,13 +1,12 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import {useEffect, useState} from 'react';
 
+import {RESULT_ICONS} from '~/common/IconCircle/resultIcons';
 import {useCommand} from '~/hooks/useCommand';
 import {t} from '~/localization';
 import {createTrialFields} from '~/services/sessionView';
 import {recordTrial, undoTrial} from '~/store/session/sessionActions';
 import {resultTones, tones} from '~/theme';
-
-import {RESULT_ICONS} from './resultIcons';
 
 const DOUBLE_TAP_LOCK_MS = 250;
 const UNDO_WINDOW_MS = 10_000;

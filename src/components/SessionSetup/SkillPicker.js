@@ -9,10 +9,9 @@ import {tileStyle} from '~/common/Tile/Tile';
 import {Touchable} from '~/common/Touchable/Touchable';
 import {useLayout} from '~/hooks/useLayout';
 import {t} from '~/localization';
-import {formatShortDate} from '~/localization/formatDate';
+import {formatLocalDate} from '~/localization/formatDate';
 import {getCardLabel} from '~/services/program';
 import {colors, statusTones, tones} from '~/theme';
-import {parseLocalDate} from '~/utils/dates';
 
 import {styles} from './styles';
 
@@ -41,7 +40,7 @@ const getCardCaption = (card, maintenance) => {
   const isUrgent = type === 'due' || type === 'needs_review';
   return {
     text: t(`sessionSetup.maintenance.${type}`, {
-      date: dueDate && formatShortDate(parseLocalDate(dueDate)),
+      date: dueDate && formatLocalDate(dueDate),
     }),
     color: isUrgent ? tones.amber.text : colors.textSecondary,
   };

@@ -3,16 +3,10 @@ import {View} from 'react-native';
 import {Text} from '~/common/Text/Text';
 import {Tile} from '~/common/Tile/Tile';
 import {t} from '~/localization';
+import {formatShare} from '~/localization/formatNumber';
 import {countTrials} from '~/services/dayAggregate';
 
 import {styles} from './styles';
-
-const formatShare = (count, totalCount) =>
-  totalCount === 0
-    ? t('sessionSummary.noValue')
-    : t('sessionSummary.percent', {
-        percent: Math.round((100 * count) / totalCount),
-      });
 
 export const Totals = ({records}) => {
   const counts = countTrials(records.trials);

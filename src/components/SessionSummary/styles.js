@@ -15,7 +15,7 @@ export const styles = StyleSheet.create({
   totals: {...row, flexWrap: 'wrap', rowGap: spacing.md},
   total: {flexGrow: 1, flexBasis: 92, alignItems: 'center'},
   celebration: {
-    padding: spacing.lg + spacing.xs,
+    padding: spacing.tile,
     gap: spacing.lg,
     borderRadius: radii.tile,
     backgroundColor: colors.navigationBackground,

@@ -8,12 +8,13 @@ import {useSelector} from 'react-redux';
 
 import {Button} from '~/common/Button/Button';
 import {IconCircle} from '~/common/IconCircle/IconCircle';
-import {Screen} from '~/common/Screen/Screen';
-import {ScreenHeader} from '~/common/Screen/ScreenHeader';
+import {
+  ColumnScreen,
+  useColumnContentStyle,
+} from '~/common/Screen/ColumnScreen';
 import {Text} from '~/common/Text/Text';
 import {Tile, tileStyle} from '~/common/Tile/Tile';
 import {useSyncStatus} from '~/components/SyncStatus/useSyncStatus';
-import {useLayout} from '~/hooks/useLayout';
 import {t} from '~/localization';
 import {ROUTES} from '~/navigation/routes';
 import {selectAccount} from '~/store/auth/authSlice';
@@ -25,26 +26,17 @@ import {SignOutDialog} from './SignOutDialog';
 import {styles} from './styles';
 
 export const Settings = ({navigation}) => {
-  const {gutter} = useLayout();
+  const contentStyle = useColumnContentStyle();
   const email = useSelector(state => selectAccount(state)?.email);
   const syncStatus = useSyncStatus();
   const [openDialog, setOpenDialog] = useState(null);
   const closeDialog = () => setOpenDialog(null);
 
   return (
-    <Screen>
-      <View style={styles.column}>
-        <ScreenHeader
-          title={t('settings.title')}
-          onBack={() => navigation.goBack()}
-        />
-      </View>
-      <ScrollView
-        contentContainerStyle={[
-          styles.column,
-          styles.content,
-          {paddingHorizontal: gutter},
-        ]}>
+    <ColumnScreen
+      title={t('settings.title')}
+      onBack={() => navigation.goBack()}>
+      <ScrollView contentContainerStyle={contentStyle}>
         <Tile>
           <View style={styles.account}>
             <IconCircle icon={Mail} tone={tones.accent} size={44} />
@@ -92,6 +84,6 @@ export const Settings = ({navigation}) => {
       {openDialog === 'deleteAccount' && (
         <DeleteAccountDialog email={email} onClose={closeDialog} />
       )}
-    </Screen>
+    </ColumnScreen>
   );
 };

@@ -1,24 +1,11 @@
-import {
-  act,
-  configure,
-  fireEvent,
-  render,
-  screen,
-} from '@testing-library/react-native';
+import {fireEvent, render, screen} from '@testing-library/react-native';
 
 import App from '~/App';
 import {createMemoryServer} from '~testing/createMemoryServer';
+import {pressButton} from '~testing/renderSession';
 import {seedAccount} from '~testing/seedAccount';
 import {createSignedInPlatform} from '~testing/startApp';
 import {PROGRAM} from '~testing/teaching';
-
-// The first render also transforms React Native's components.
-configure({asyncUtilTimeout: 30_000});
-
-const pressButton = async name => {
-  const button = await screen.findByRole('button', {name});
-  await act(async () => fireEvent.press(button));
-};
 
 const openSettings = async network => {
   const platform = await createSignedInPlatform();

@@ -17,7 +17,7 @@ import {styles} from './styles';
 export const SyncErrorTile = ({syncError, onDiscard}) => {
   const {key, childId, change, error} = syncError;
   const child = useSelector(state => selectRecord(state, 'child', childId));
-  const [retry, isRetrying] = useCommand(retrySyncErrors);
+  const [retryErrors, isRetrying] = useCommand(retrySyncErrors);
   const name = formatChangeName(change);
   const details = [
     change.entity !== 'child' && child?.firstName,
@@ -38,7 +38,7 @@ export const SyncErrorTile = ({syncError, onDiscard}) => {
           aria-label={t('sync.errors.retry', {name})}
           isLoading={isRetrying}
           style={styles.action}
-          onPress={() => retry([key])}
+          onPress={() => retryErrors([key])}
         />
         <Button
           variant="dangerOutline"

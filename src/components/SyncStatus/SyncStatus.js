@@ -3,11 +3,12 @@ import {FlatList, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {Button} from '~/common/Button/Button';
-import {Screen} from '~/common/Screen/Screen';
-import {ScreenHeader} from '~/common/Screen/ScreenHeader';
+import {
+  ColumnScreen,
+  useColumnContentStyle,
+} from '~/common/Screen/ColumnScreen';
 import {Heading} from '~/common/Text/Text';
 import {useCommand} from '~/hooks/useCommand';
-import {useLayout} from '~/hooks/useLayout';
 import {t} from '~/localization';
 import {selectSyncErrors} from '~/store/sync/syncSelectors';
 import {retrySyncErrors} from '~/store/sync/syncSlice';
@@ -18,7 +19,7 @@ import {SyncErrorTile} from './SyncErrorTile';
 import {SyncSummary} from './SyncSummary';
 
 const ErrorListHeader = ({syncErrors}) => {
-  const [retry, isRetrying] = useCommand(retrySyncErrors);
+  const [retryErrors, isRetrying] = useCommand(retrySyncErrors);
   return (
     <View style={styles.listHeader}>
       <Heading style={styles.rowText}>
@@ -29,7 +30,7 @@ const ErrorListHeader = ({syncErrors}) => {
           variant="primary"
           label={t('sync.errors.retryAll')}
           isLoading={isRetrying}
-          onPress={() => retry(syncErrors.map(({key}) => key))}
+          onPress={() => retryErrors(syncErrors.map(({key}) => key))}
         />
       )}
     </View>
@@ -37,24 +38,14 @@ const ErrorListHeader = ({syncErrors}) => {
 };
 
 export const SyncStatus = ({navigation}) => {
-  const {gutter} = useLayout();
+  const contentStyle = useColumnContentStyle();
   const syncErrors = useSelector(selectSyncErrors);
   const [errorToDiscard, setErrorToDiscard] = useState(null);
   return (
-    <Screen>
-      <View style={styles.column}>
-        <ScreenHeader
-          title={t('sync.title')}
-          onBack={() => navigation.goBack()}
-        />
-      </View>
+    <ColumnScreen title={t('sync.title')} onBack={() => navigation.goBack()}>
       <FlatList
         data={syncErrors}
-        contentContainerStyle={[
-          styles.column,
-          styles.content,
-          {paddingHorizontal: gutter},
-        ]}
+        contentContainerStyle={contentStyle}
         ListHeaderComponent={
           <>
             <SyncSummary />
@@ -76,6 +67,6 @@ export const SyncStatus = ({navigation}) => {
           onClose={() => setErrorToDiscard(null)}
         />
       )}
-    </Screen>
+    </ColumnScreen>
   );
 };

@@ -17,12 +17,7 @@ export const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: spacing.sm,
   },
-  column: {
-    width: '100%',
-    maxWidth: sizes.form + 2 * spacing.xl,
-    alignSelf: 'center',
-  },
-  content: {paddingBottom: spacing.xl, gap: spacing.md},
+
   row: {flexDirection: 'row', gap: spacing.lg},
   rowText: {flex: 1, gap: spacing.xs},
   progress: {width: '100%', gap: spacing.sm},

@@ -14,6 +14,9 @@ export const common = {
   optionalLabel: '{{label}} (optional)',
   decrease: 'Decrease: {{label}}',
   increase: 'Increase: {{label}}',
+  number: '{{value, number}}',
+  percent: '{{percent}}%',
+  noValue: '–',
   yesterday: 'yesterday',
   onDay: 'on {{day}}',
   saveFailed:

@@ -17,7 +17,6 @@ export const dataExport = {
   },
   pdf: {
     title: 'Progress report: {{name}}',
-    number: '{{number, number}}',
     trials: 'Trials',
     independent: 'Independent',
     cardsMastered: 'Cards mastered',

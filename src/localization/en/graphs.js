@@ -61,7 +61,6 @@ export const graphs = {
   chartLabel_other: '{{metric}}: {{count}} points. The Table view lists them.',
   goal: 'Mastery goal {{percent}}%',
   independentGoal: 'Mastery goal {{percent}}% with no prompts',
-  percent: '{{percent}}%',
   percentOf: '{{percent}} · {{count, number}} of {{total, number}}',
   promptCount: '{{prompt}} {{count, number}}',
   counts: {

@@ -24,9 +24,6 @@ export const reports = {
     reinforcers_other: 'Reinforcers',
     behaviors_one: 'Behavior event',
     behaviors_other: 'Behavior events',
-    number: '{{value, number}}',
-    percent: '{{value}}%',
-    noValue: '–',
   },
   skills: {
     title: 'By skill',

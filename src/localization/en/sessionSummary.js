@@ -4,8 +4,6 @@ export const sessionSummary = {
   duration_zero: 'under a minute',
   duration_one: '1 minute',
   duration_other: '{{count, number}} minutes',
-  percent: '{{percent}}%',
-  noValue: '–',
   totals: {
     trials: 'Trials',
     correct: 'Correct',
