@@ -2,6 +2,7 @@ import isEmpty from 'lodash/isEmpty';
 import {
   call,
   delay,
+  fork,
   getContext,
   put,
   select,
@@ -127,6 +128,7 @@ export function* reportsSaga() {
   yield takeTransaction(editTrial, replaceTrial);
   yield takeTransaction(editAbcEvent, replaceAbcEvent);
   yield takeTransaction(deleteEvent, removeEvent);
+  yield fork(pollPendingReports);
   yield takeLatest(isReportSendChange, pollPendingReports);
   yield takeEvery(epochChanged.type, requeueAfterRestore);
   yield call(runRequestLoop);

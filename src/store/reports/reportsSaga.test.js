@@ -29,7 +29,7 @@ const acceptReport = ({body}) => {
   return {data: {status: 'pending'}};
 };
 
-const answerOnce = response =>
+const respondOnce = response =>
   server.addRoute(
     ROUTE,
     jest.fn(acceptReport).mockImplementationOnce(() => response),
@@ -132,7 +132,7 @@ describe('sendReport', () => {
     ['a server error', {status: 503}],
     ['a captive portal’s page', {data: '<html>'}],
   ])('repeats the same request after %s', async (_name, response) => {
-    answerOnce(response);
+    respondOnce(response);
     const device = await startReportDevice();
     await device.dispatch(sendReport(REPORT));
 
@@ -143,7 +143,7 @@ describe('sendReport', () => {
   });
 
   it('waits for Retry-After', async () => {
-    answerOnce({status: 429, headers: {'retry-after': '600'}});
+    respondOnce({status: 429, headers: {'retry-after': '600'}});
     const device = await startReportDevice();
     await device.dispatch(sendReport(REPORT));
 
@@ -154,7 +154,7 @@ describe('sendReport', () => {
   });
 
   it('shows a refusal as failed', async () => {
-    answerOnce({status: 422, data: {error: {code: 'no_recipients'}}});
+    respondOnce({status: 422, data: {error: {code: 'no_recipients'}}});
     const device = await startReportDevice();
 
     await device.dispatch(sendReport(REPORT));
@@ -184,6 +184,19 @@ describe('a pending report', () => {
     await jest.advanceTimersByTimeAsync(1000);
 
     expect(getReportSend(device).status).toBe('sent');
+  });
+
+  it('is polled after a relaunch', async () => {
+    const device = await startReportDevice();
+    const id = await sendAcceptedReport(device);
+    device.stop();
+    const relaunched = await startDevice(server, {platform: device.platform});
+    await jest.advanceTimersByTimeAsync(0);
+    writeReportSend(id, 'sent');
+
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(getReportSend(relaunched).status).toBe('sent');
   });
 
   it('is posted again to a server restored from an older backup', async () => {
