@@ -1,7 +1,7 @@
 import {createSignedInPlatform} from './startApp';
 import {startDevice} from './startDevice';
 
-const hangForever = () => new Promise(() => {});
+const createPendingPromise = () => new Promise(() => {});
 
 /** A device of a memory server whose writes can fail, whose process can be killed at a write, and whose responses can be lost. */
 export class FaultyDevice {
@@ -14,10 +14,13 @@ export class FaultyDevice {
   #lostResponse = null;
 
   static async start(server) {
-    const faulty = new FaultyDevice(server, await createSignedInPlatform());
-    await faulty.relaunch();
-    await faulty.device.sync();
-    return faulty;
+    const faultyDevice = new FaultyDevice(
+      server,
+      await createSignedInPlatform(),
+    );
+    await faultyDevice.relaunch();
+    await faultyDevice.device.sync();
+    return faultyDevice;
   }
 
   constructor(server, platform) {
@@ -72,7 +75,7 @@ export class FaultyDevice {
         openStorage: name => this.#openStorage(name, appProcess),
       },
       intercept: (_request, handle) =>
-        appProcess.isAlive ? this.#respond(handle) : hangForever(),
+        appProcess.isAlive ? this.#respond(handle) : createPendingPromise(),
     });
     appProcess.hasStarted = true;
   }
@@ -98,7 +101,7 @@ export class FaultyDevice {
 
   async #write(appProcess, write) {
     if (!appProcess.isAlive) {
-      return hangForever();
+      return createPendingPromise();
     }
     const scheduled = appProcess.hasStarted ? this.#storageFault : null;
     if (!scheduled || scheduled.remainingCount-- !== 0) {
@@ -111,6 +114,6 @@ export class FaultyDevice {
       await write();
     }
     appProcess.kill();
-    return hangForever();
+    return createPendingPromise();
   }
 }

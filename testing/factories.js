@@ -1,4 +1,5 @@
 import {DEFAULT_CRITERIA, DEFAULT_SCHEDULE} from '~/services/constants';
+import {createEmptyDay} from '~/store/persistence/entities';
 import {createId} from '~/utils/ids';
 
 const TIME = '2027-01-10T09:00:00.000Z';
@@ -104,12 +105,6 @@ export const createAbcEvent = defineFactory(() => ({
 }));
 
 export const createDay = overrides => ({
-  childId: createId(),
-  localDate: DAY.localDate,
-  sessions: [],
-  trials: [],
-  reinforcementEvents: [],
-  abcEvents: [],
-  statusChanges: [],
+  ...createEmptyDay(createId(), DAY.localDate),
   ...overrides,
 });

@@ -6,7 +6,6 @@ import {
 } from '~/store/media/mediaSlice';
 import {selectImageSource} from '~/store/media/mediaSelectors';
 
-import {createCard, createChild, createSkill} from './factories';
 import {createMemoryServer} from './createMemoryServer';
 import {
   createSignedInPlatform,
@@ -14,15 +13,7 @@ import {
   waitForState,
 } from './startApp';
 import {startDevice} from './startDevice';
-
-export const CHILD = createChild();
-export const SKILL = createSkill({childId: CHILD.id});
-export const CARD = createCard({
-  childId: CHILD.id,
-  skillId: SKILL.id,
-  imageKey: null,
-});
-export const RECORDS = {child: [CHILD], skill: [SKILL], card: [CARD]};
+import {CARD} from './teaching';
 
 export const getImagePath = id =>
   `images/${TEST_CREDENTIALS.account.id}/${id}.jpg`;

@@ -6,7 +6,7 @@ import {openAccountStorage} from '~/store/persistence/deviceStorage';
 import {createMemoryServer} from './createMemoryServer';
 import {seedAccount} from './seedAccount';
 import {createSignedInPlatform, TEST_CREDENTIALS} from './startApp';
-import {readStoredValues} from './startDevice';
+import {readStoredEvents} from './startDevice';
 import {createFarmProgram} from './startSessionApp';
 
 export const SCORE_LOCK_MS = 250;
@@ -47,8 +47,7 @@ export const renderSessionSetup = async (program = createFarmProgram()) => {
     server,
     network,
     storage,
-    readEvents: async collection =>
-      (await readStoredValues(storage, 'day/')).flatMap(day => day[collection]),
+    readEvents: entity => readStoredEvents(storage, entity),
   };
 };
 

@@ -16,7 +16,7 @@ export const TEST_CREDENTIALS = {
 /** A network on which every request fails and no socket connects. */
 export const offlineNetwork = {
   httpAdapter: () => Promise.reject(new Error('Network Error')),
-  openSocket: () => ({on: () => {}, connect: () => {}, disconnect: () => {}}),
+  openSocket: () => ({on: () => {}, disconnect: () => {}}),
 };
 
 const runningTasks = new Set();

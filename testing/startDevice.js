@@ -15,6 +15,12 @@ export const readStoredValues = async (storage, prefix) => {
   return texts.map(text => JSON.parse(text));
 };
 
+/** Resolves to every stored record of a day `entity`, such as `trial`, oldest first. */
+export const readStoredEvents = async (storage, entity) =>
+  (await readStoredValues(storage, 'day/')).flatMap(
+    day => day[DAY_COLLECTIONS[entity]],
+  );
+
 /**
  * Starts the real store as one device of a memory `server`. `records` are first stored as unsent local changes.
  * Pass a stopped device's `platform` to relaunch it.
@@ -45,11 +51,14 @@ export const startDevice = async (
     select: selector => selector(store.getState()),
     sync: () => store.dispatch(syncNow()),
     getRecord: (entity, id) => selectRecord(store.getState(), entity, id),
-    readEvents: async entity =>
-      (await readStoredValues(storage, 'day/')).flatMap(
-        day => day[DAY_COLLECTIONS[entity]],
-      ),
+    readEvents: entity => readStoredEvents(storage, entity),
   };
+};
+
+export const startSyncedDevice = async (server, options) => {
+  const device = await startDevice(server, options);
+  await device.sync();
+  return device;
 };
 
 /** Syncs two devices three times each: to exchange their changes, to resolve conflicts and to exchange the results. */

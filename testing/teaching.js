@@ -14,7 +14,7 @@ export const CARD = createCard({childId: CHILD.id, skillId: SKILL.id});
 /** One child with one card, as `startDevice` takes its `records`. */
 export const PROGRAM = {child: [CHILD], skill: [SKILL], card: [CARD]};
 
-export const startTeaching = device =>
+export const startCardSession = device =>
   device.dispatch(
     startSession({
       childId: CHILD.id,
@@ -27,7 +27,7 @@ export const startTeaching = device =>
   );
 
 /** Records an independent trial, and resolves to the receipt that `undoTrial` takes. */
-export const tapCard = (device, result = 'correct') =>
+export const recordCardTrial = (device, result = 'correct') =>
   device.dispatch(
     recordTrial({
       cardId: CARD.id,
@@ -41,10 +41,10 @@ export const tapCard = (device, result = 'correct') =>
   );
 
 /** Runs a session of three correct trials, which counts toward mastery. */
-export const runSession = async device => {
-  await startTeaching(device);
-  await tapCard(device);
-  await tapCard(device);
-  await tapCard(device);
+export const runCountedSession = async device => {
+  await startCardSession(device);
+  await recordCardTrial(device);
+  await recordCardTrial(device);
+  await recordCardTrial(device);
   await device.dispatch(endSession());
 };

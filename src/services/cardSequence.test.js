@@ -12,7 +12,7 @@ const CORRECTING = {...SEQUENTIAL, isErrorCorrectionEnabled: true};
 const RESULTS = {'+': 'correct', '-': 'incorrect', 0: 'no_response'};
 
 /** Answers each turn as `pattern` says (+ correct, - incorrect, 0 no response, s skip) and returns the turns shown. */
-const playTurns = (session, cards, pattern) => {
+const simulateTurns = (session, cards, pattern) => {
   const trials = [];
   const skips = [];
   return [...pattern].map((symbol, at) => {
@@ -27,19 +27,19 @@ const playTurns = (session, cards, pattern) => {
 };
 
 /** Returns the cards shown, with correction trials in lowercase. */
-const playCards = (...parameters) =>
-  playTurns(...parameters)
+const simulateCardOrder = (...parameters) =>
+  simulateTurns(...parameters)
     .map(({cardId, isCorrection}) =>
       isCorrection ? cardId.toLowerCase() : cardId,
     )
     .join('');
 
 it('repeats sequential cards in rounds', () => {
-  expect(playCards(SEQUENTIAL, 'ABC', '+-+0+++')).toBe('ABCABCA');
+  expect(simulateCardOrder(SEQUENTIAL, 'ABC', '+-+0+++')).toBe('ABCABCA');
 });
 
 it('brings a skipped card back in the next round', () => {
-  expect(playCards(SEQUENTIAL, 'ABC', '+s+++')).toBe('ABCAB');
+  expect(simulateCardOrder(SEQUENTIAL, 'ABC', '+s+++')).toBe('ABCAB');
 });
 
 it('has no turn without cards', () => {
@@ -56,7 +56,7 @@ describe('random order', () => {
         fc.constantFrom('AB', 'ABC', 'ABCDE'),
         (id, cards) => {
           const session = {...SEQUENTIAL, id, cardOrder: 'random'};
-          checkCards(playCards(session, cards, '+'.repeat(30)), cards);
+          checkCards(simulateCardOrder(session, cards, '+'.repeat(30)), cards);
         },
       ),
       {seed: 20270110, numRuns: 50},
@@ -78,7 +78,7 @@ describe('random order', () => {
 
   it('shuffles each round anew', () => {
     const session = {...SEQUENTIAL, cardOrder: 'random'};
-    const shownCards = playCards(session, 'ABCDEF', '+'.repeat(12));
+    const shownCards = simulateCardOrder(session, 'ABCDEF', '+'.repeat(12));
     expect(shownCards.slice(0, 6)).not.toBe(shownCards.slice(6));
   });
 });
@@ -86,7 +86,7 @@ describe('random order', () => {
 describe('error correction', () => {
   it('asks with a prompt, without one, a different card, then the card again', () => {
     expect(
-      playTurns(CORRECTING, 'ABC', '-+++++').map(
+      simulateTurns(CORRECTING, 'ABC', '-+++++').map(
         turn => `${turn.cardId} ${turn.step}`,
       ),
     ).toEqual([
@@ -106,7 +106,7 @@ describe('error correction', () => {
     ['ends on a skip', 'ABC', '-s++', 'AaBC'],
     ['works with one card', 'A', '-+++', 'AaaA'],
   ])('%s', (_name, cards, pattern, expected) => {
-    expect(playCards(CORRECTING, cards, pattern)).toBe(expected);
+    expect(simulateCardOrder(CORRECTING, cards, pattern)).toBe(expected);
   });
 
   it('ends when the missed card is deleted', () => {

@@ -55,5 +55,6 @@ test('any move gives the requested order, even among equal values', () => {
         ).toEqual(expectedIds);
       },
     ),
+    {seed: 20270110},
   );
 });

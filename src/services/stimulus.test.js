@@ -23,7 +23,7 @@ const COW = createPictureCard('cow');
 const PIG = createPictureCard('pig');
 const HEN = createPictureCard('hen');
 
-const layOutCow = (presentation, options) =>
+const createCowStimulus = (presentation, options) =>
   createStimulus({
     card: COW,
     skill: createSkill({presentation, choiceCount: 3}),
@@ -40,11 +40,15 @@ const createCowTrials = count =>
 
 describe('a choice card', () => {
   it('stands among other cards of its skill', () => {
-    expect(getLabels(layOutCow('choice'))).toEqual(['cow', 'hen', 'pig']);
+    expect(getLabels(createCowStimulus('choice'))).toEqual([
+      'cow',
+      'hen',
+      'pig',
+    ]);
   });
 
   it('is the option at the target index', () => {
-    const {options, targetIndex} = layOutCow('choice');
+    const {options, targetIndex} = createCowStimulus('choice');
     expect(options[targetIndex].label).toBe('cow');
   });
 
@@ -55,14 +59,14 @@ describe('a choice card', () => {
     ['nothing to show', {imageKey: null, extraImageKeys: []}],
   ])('has no distractor with %s', (_name, fields) => {
     const skillCards = [COW, PIG, createPictureCard('calf', fields)];
-    expect(getLabels(layOutCow('choice', {skillCards}))).toEqual([
+    expect(getLabels(createCowStimulus('choice', {skillCards}))).toEqual([
       'cow',
       'pig',
     ]);
   });
 
   it('falls back to a picture without distractors', () => {
-    expect(layOutCow('choice', {skillCards: [COW]})).toMatchObject({
+    expect(createCowStimulus('choice', {skillCards: [COW]})).toMatchObject({
       presentation: 'picture',
       sample: {label: 'cow'},
       targetIndex: null,
@@ -71,27 +75,33 @@ describe('a choice card', () => {
 });
 
 it('gives a match card different pictures as sample and target', () => {
-  const {sample, options, targetIndex} = layOutCow('match');
+  const {sample, options, targetIndex} = createCowStimulus('match');
   expect(options[targetIndex].imageKey).not.toBe(sample.imageKey);
 });
 
 it('shows no picture on an instruction card', () => {
-  expect(layOutCow('instruction')).toMatchObject({sample: null, options: []});
+  expect(createCowStimulus('instruction')).toMatchObject({
+    sample: null,
+    options: [],
+  });
 });
 
 it('rotates the pictures of a card', () => {
   const imageKeys = range(3).map(
     count =>
-      layOutCow('picture', {trials: createCowTrials(count)}).sample.imageKey,
+      createCowStimulus('picture', {trials: createCowTrials(count)}).sample
+        .imageKey,
   );
   expect(imageKeys.sort()).toEqual(['cow1', 'cow2', 'cow3']);
 });
 
 it('repeats the missed picture in a correction trial', () => {
   expect(
-    layOutCow('picture', {trials: createCowTrials(1), isCorrection: true})
-      .sample,
-  ).toEqual(layOutCow('picture').sample);
+    createCowStimulus('picture', {
+      trials: createCowTrials(1),
+      isCorrection: true,
+    }).sample,
+  ).toEqual(createCowStimulus('picture').sample);
 });
 
 it('fills the row of every choice and match card in the library', () => {

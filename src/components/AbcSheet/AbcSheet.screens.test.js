@@ -30,7 +30,7 @@ it('saves a behavior alone, with the timer’s duration', async () => {
   await pressControl('radio', 'Crying');
   await advanceTime(20_000);
   await pressButton('Save');
-  expect(await readEvents('abcEvents')).toMatchObject([
+  expect(await readEvents('abcEvent')).toMatchObject([
     {
       sessionId: null,
       antecedent: '',
@@ -52,7 +52,7 @@ it('saves free text and a typed duration', async () => {
   );
   fireEvent.changeText(screen.getByLabelText(DURATION_LABEL), '45');
   await pressButton('Save');
-  expect(await readEvents('abcEvents')).toMatchObject([
+  expect(await readEvents('abcEvent')).toMatchObject([
     {consequence: 'Went outside', durationSec: 45},
   ]);
 });
@@ -61,7 +61,7 @@ it('needs a behavior', async () => {
   const {readEvents} = await openSheet();
   await pressButton('Save');
   expect(screen.getAllByText(/^Choose a behavior/)[0]).toBeOnTheScreen();
-  expect(await readEvents('abcEvents')).toEqual([]);
+  expect(await readEvents('abcEvent')).toEqual([]);
 });
 
 it('asks before discarding a choice', async () => {

@@ -8,10 +8,11 @@ import {
 
 import App from '~/App';
 import {createUpsertChange} from '~/store/persistence/entities';
-import {CARD, createMediaServer, RECORDS} from '~testing/media';
+import {createMediaServer} from '~testing/media';
 import {pressButton, pressControl} from '~testing/renderSession';
 import {seedAccount} from '~testing/seedAccount';
 import {createSignedInPlatform} from '~testing/startApp';
+import {CARD, PROGRAM} from '~testing/teaching';
 
 let server;
 let platform;
@@ -19,7 +20,7 @@ let platform;
 beforeEach(async () => {
   server = createMediaServer();
   platform = await createSignedInPlatform();
-  await seedAccount(platform, RECORDS);
+  await seedAccount(platform, PROGRAM);
   render(<App platform={platform} network={server.createNetwork()} />);
   await pressButton(/^Maya/);
   await pressButton(/^Farm animals/);

@@ -61,7 +61,7 @@ describe('a score button', () => {
     await pressButton('Correct');
     await advanceTime(200);
     await pressButton('Correct');
-    expect(await readEvents('trials')).toHaveLength(1);
+    expect(await readEvents('trial')).toHaveLength(1);
   });
 
   it('shows an error, no confirmation and the same card when the disk is full', async () => {
@@ -104,7 +104,7 @@ it.each([
       createFarmProgram({skill: {presentation: 'choice'}}),
     );
     await scoreTrial(name);
-    expect(await readEvents('trials')).toMatchObject([
+    expect(await readEvents('trial')).toMatchObject([
       {result, choiceCount: 3, selectedIndex: expect.any(Number)},
     ]);
   },
@@ -154,7 +154,7 @@ it('ignores a tap that follows the closing of a sheet at once', async () => {
   await pressButton('Reinforcer');
   await pressButton('Bubbles');
   await pressButton('Correct');
-  expect(await readEvents('trials')).toEqual([]);
+  expect(await readEvents('trial')).toEqual([]);
 });
 
 it('preloads the next card’s picture', async () => {

@@ -34,7 +34,7 @@ it('saves the name and notes, and gives the name to the next session', async () 
   await pressButton('Done');
   await pressControl('tab', 'Session');
   await pressButton('Start session');
-  expect(await readEvents('sessions')).toMatchObject([
+  expect(await readEvents('session')).toMatchObject([
     {instructorName: 'Ana', notes: 'Tired.'},
     {instructorName: 'Ana', notes: null},
   ]);
@@ -49,9 +49,9 @@ it('offers to reopen a card that failed its maintenance check', async () => {
   );
   await scoreTrial('Incorrect');
   await openSummary();
-  expect(await readEvents('statusChanges')).toEqual([]);
+  expect(await readEvents('statusChange')).toEqual([]);
   await pressButton('Reopen Cow');
-  expect(await readEvents('statusChanges')).toMatchObject([
+  expect(await readEvents('statusChange')).toMatchObject([
     {fromStatus: 'mastered', toStatus: 'in_training'},
   ]);
 });

@@ -5,18 +5,15 @@ import {archiveCard, archiveSkill} from '~/store/program/programActions';
 import {createCard, createChild} from '~testing/factories';
 import {
   addCardPhoto,
-  CARD,
-  CHILD,
   createMediaServer,
   getImagePath,
   importPhoto,
-  RECORDS,
   saveCardImage,
-  SKILL,
   startMediaDevice,
   waitForFileRemoval,
 } from '~testing/media';
 import {waitForState} from '~testing/startApp';
+import {CARD, CHILD, PROGRAM, SKILL} from '~testing/teaching';
 
 import {draftsReleased, saveCardWithImages} from './mediaSlice';
 
@@ -24,7 +21,7 @@ let device;
 
 beforeEach(async () => {
   device = await startMediaDevice(createMediaServer(), {
-    records: RECORDS,
+    records: PROGRAM,
     isOnline: false,
   });
 });

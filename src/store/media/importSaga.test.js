@@ -1,12 +1,11 @@
 import {
-  CARD,
   createMediaServer,
   getImagePath,
   importPhoto,
-  RECORDS,
   saveCardImage,
   startMediaDevice,
 } from '~testing/media';
+import {CARD, PROGRAM} from '~testing/teaching';
 
 import {importWebImage} from './mediaSlice';
 
@@ -17,7 +16,7 @@ let device;
 
 beforeEach(async () => {
   server = createMediaServer();
-  device = await startMediaDevice(server, {records: RECORDS});
+  device = await startMediaDevice(server, {records: PROGRAM});
 });
 
 const importUrl = () =>

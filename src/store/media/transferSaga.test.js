@@ -2,16 +2,15 @@ import {archiveCard} from '~/store/program/programActions';
 import {selectValue} from '~/store/values/valuesSlice';
 import {
   addCardPhoto,
-  CARD,
   createMediaServer,
   getImagePath,
   importPhoto,
-  RECORDS,
   startMediaDevice,
   waitForFile,
   waitForStorageKey,
 } from '~testing/media';
 import {waitForState} from '~testing/startApp';
+import {CARD, PROGRAM} from '~testing/teaching';
 
 import {UNVERIFIED_IMAGE_IDS_KEY} from './imageOperations';
 import {selectImageSource} from './mediaSelectors';
@@ -22,7 +21,7 @@ let device;
 
 beforeEach(async () => {
   server = createMediaServer();
-  device = await startMediaDevice(server, {records: RECORDS});
+  device = await startMediaDevice(server, {records: PROGRAM});
   await device.sync();
 });
 

@@ -3,14 +3,14 @@ import {saveCardWithImages} from '~/store/media/mediaSlice';
 import {archiveCard, setCardStatus} from '~/store/program/programActions';
 import {undoTrial} from '~/store/session/sessionActions';
 import {createMemoryServer} from '~testing/createMemoryServer';
-import {startDevice, syncInTurn} from '~testing/startDevice';
+import {startSyncedDevice, syncInTurn} from '~testing/startDevice';
 import {
   CARD,
   CHILD,
   PROGRAM,
-  runSession,
-  startTeaching,
-  tapCard,
+  runCountedSession,
+  startCardSession,
+  recordCardTrial,
 } from '~testing/teaching';
 
 import {selectSyncStatus} from './syncSelectors';
@@ -23,10 +23,8 @@ let phone;
 beforeEach(async () => {
   jest.useFakeTimers();
   server = createMemoryServer();
-  tablet = await startDevice(server, {records: PROGRAM});
-  await tablet.sync();
-  phone = await startDevice(server);
-  await phone.sync();
+  tablet = await startSyncedDevice(server, {records: PROGRAM});
+  phone = await startSyncedDevice(server);
   jest.setSystemTime(Date.now() + 1000);
 });
 
@@ -36,9 +34,9 @@ const getCards = () =>
   [tablet, phone].map(device => device.getRecord('card', CARD.id));
 
 const acquireCard = async device => {
-  await runSession(device);
+  await runCountedSession(device);
   jest.setSystemTime(Date.now() + 1000);
-  await runSession(device);
+  await runCountedSession(device);
 };
 
 describe.each([
@@ -92,8 +90,8 @@ describe.each([
   });
 
   it('sessions on two devices add up to one promotion', async () => {
-    await runSession(tablet);
-    await runSession(phone);
+    await runCountedSession(tablet);
+    await runCountedSession(phone);
     await syncBoth();
     expect(getCards()).toMatchObject([
       {status: 'acquired'},
@@ -108,7 +106,7 @@ describe.each([
 
   it('a deleted child takes the other device’s late trials along', async () => {
     await tablet.dispatch(deleteChild(CHILD.id));
-    await runSession(phone);
+    await runCountedSession(phone);
     await syncBoth();
     expect(phone.getRecord('child', CHILD.id)).toBeNull();
     expect(await phone.readEvents('trial')).toEqual([]);
@@ -118,8 +116,8 @@ describe.each([
 
 describe('a trial that was pushed and then undone', () => {
   beforeEach(async () => {
-    await startTeaching(tablet);
-    const receipt = await tapCard(tablet);
+    await startCardSession(tablet);
+    const receipt = await recordCardTrial(tablet);
     await tablet.sync();
     await phone.sync();
     await tablet.dispatch(undoTrial(receipt));
@@ -136,8 +134,7 @@ describe('a trial that was pushed and then undone', () => {
   });
 
   it('does not reach a new device', async () => {
-    const device = await startDevice(server);
-    await device.sync();
+    const device = await startSyncedDevice(server);
     expect(await device.readEvents('trial')).toEqual([]);
   });
 });

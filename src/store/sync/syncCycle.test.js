@@ -10,15 +10,19 @@ import {undoTrial} from '~/store/session/sessionActions';
 import {createMemoryServer} from '~testing/createMemoryServer';
 import {createCard, createSession, createTrial} from '~testing/factories';
 import {waitForState} from '~testing/startApp';
-import {readStoredValues, startDevice} from '~testing/startDevice';
+import {
+  readStoredValues,
+  startDevice,
+  startSyncedDevice,
+} from '~testing/startDevice';
 import {
   CARD,
   CHILD,
   PROGRAM,
-  runSession,
+  runCountedSession,
   SKILL,
-  startTeaching,
-  tapCard,
+  startCardSession,
+  recordCardTrial,
 } from '~testing/teaching';
 
 import {
@@ -52,13 +56,7 @@ const createTrials = (count, fields) =>
     createTrial({childId: CHILD.id, cardId: CARD.id, ...fields}),
   );
 
-const startSynced = async options => {
-  const device = await startDevice(server, options);
-  await device.sync();
-  return device;
-};
-
-const startOffline = async options => {
+const startOfflineDevice = async options => {
   const device = await startDevice(server, {...options, isOnline: false});
   await waitForState(device.store, selectIsOffline);
   return device;
@@ -71,12 +69,14 @@ const listBatchSizes = () =>
 
 describe('a push', () => {
   it('sends at most 1,000 changes in a request', async () => {
-    await startSynced({records: {child: [CHILD], trial: createTrials(2400)}});
+    await startSyncedDevice(server, {
+      records: {child: [CHILD], trial: createTrials(2400)},
+    });
     expect(listBatchSizes()).toEqual([1000, 1000, 401]);
   });
 
   it('splits a batch of large changes', async () => {
-    const device = await startOffline();
+    const device = await startOfflineDevice();
     for (const firstName of ['a', 'b', 'c']) {
       await device.dispatch(
         saveChild({...CHILD, firstName: firstName.repeat(400_000)}),
@@ -88,12 +88,12 @@ describe('a push', () => {
   });
 
   it('keeps a change that was made during the request', async () => {
-    const device = await startSynced({records: PROGRAM});
-    await startTeaching(device);
+    const device = await startSyncedDevice(server, {records: PROGRAM});
+    await startCardSession(device);
     jest
       .spyOn(device.network, 'intercept')
       .mockImplementationOnce(async (_request, handle) => {
-        await tapCard(device);
+        await recordCardTrial(device);
         return handle();
       });
     await device.sync();
@@ -101,11 +101,11 @@ describe('a push', () => {
   });
 
   it('reads only its first batch of a long outbox at an offline start', async () => {
-    const device = await startOffline({records: PROGRAM});
+    const device = await startOfflineDevice({records: PROGRAM});
     await Promise.all(times(1500, () => device.dispatch(saveChild(CHILD))));
     device.stop();
     const getMany = jest.spyOn(device.storage, 'getMany');
-    await startOffline({platform: device.platform});
+    await startOfflineDevice({platform: device.platform});
     const keys = getMany.mock.calls.flat(2);
     expect(keys.filter(key => key.startsWith('outbox/'))).toHaveLength(1000);
   });
@@ -123,7 +123,7 @@ describe('a pull', () => {
       createCard({childId: CHILD.id, skillId: SKILL.id}),
     );
     pushRecords({...PROGRAM, card: cards, trial: trials});
-    const device = await startSynced();
+    const device = await startSyncedDevice(server);
     expect(await device.readEvents('trial')).toHaveLength(700);
     expect(await readStoredValues(device.storage, 'record/card/')).toHaveLength(
       600,
@@ -133,7 +133,7 @@ describe('a pull', () => {
   it('stores 600 deletions of one day', async () => {
     const trials = createTrials(600);
     pushRecords({...PROGRAM, trial: trials});
-    const device = await startSynced();
+    const device = await startSyncedDevice(server);
     server.account.push(
       trials.map(trial => createDeleteChange('trial', trial, UPDATED_AT)),
     );
@@ -143,7 +143,7 @@ describe('a pull', () => {
 
   it('reports its progress between pages', async () => {
     server = createMemoryServer({pageSize: 4});
-    const device = await startOffline();
+    const device = await startOfflineDevice();
     pushRecords({...PROGRAM, trial: createTrials(7)});
     const progressBeforeRequests = [];
     device.network.intercept = (_request, handle) => {
@@ -174,14 +174,16 @@ describe('a pull', () => {
     });
     await expect(device.sync()).rejects.toThrow('server_unavailable');
     device.stop();
-    const relaunched = await startSynced({platform: device.platform});
+    const relaunched = await startSyncedDevice(server, {
+      platform: device.platform,
+    });
     expect(relaunched.getRecord('card', CARD.id).status).toBe('in_training');
   });
 
   it('of this device’s own trial reads no history and writes only the cursor', async () => {
-    const device = await startSynced({records: PROGRAM});
-    await startTeaching(device);
-    await tapCard(device);
+    const device = await startSyncedDevice(server, {records: PROGRAM});
+    await startCardSession(device);
+    await recordCardTrial(device);
     const getMany = jest.spyOn(device.storage, 'getMany');
     const setMany = jest.spyOn(device.storage, 'setMany');
     await device.sync();
@@ -197,7 +199,7 @@ describe('a pull', () => {
 describe('after the server is restored from a backup', () => {
   it('a device resends the records that the server lost', async () => {
     const restoreBackup = server.account.createBackup();
-    const device = await startSynced({
+    const device = await startSyncedDevice(server, {
       records: {...PROGRAM, trial: createTrials(1200)},
     });
     restoreBackup();
@@ -207,9 +209,9 @@ describe('after the server is restored from a backup', () => {
   });
 
   it('a device resends its deletions', async () => {
-    const device = await startSynced({records: PROGRAM});
-    await startTeaching(device);
-    const receipt = await tapCard(device);
+    const device = await startSyncedDevice(server, {records: PROGRAM});
+    await startCardSession(device);
+    const receipt = await recordCardTrial(device);
     await device.sync();
     const restoreBackup = server.account.createBackup();
     await device.dispatch(undoTrial(receipt));
@@ -221,8 +223,8 @@ describe('after the server is restored from a backup', () => {
 
   it('a device pulls records below its old cursor', async () => {
     const restoreBackup = server.account.createBackup();
-    const device = await startSynced({records: PROGRAM});
-    await runSession(device);
+    const device = await startSyncedDevice(server, {records: PROGRAM});
+    await runCountedSession(device);
     await device.sync();
     restoreBackup();
     pushRecords({child: [{...CHILD, id: 'other-child', firstName: 'Theo'}]});

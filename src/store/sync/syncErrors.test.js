@@ -4,7 +4,7 @@ import {deleteChild, saveChild} from '~/store/children/childrenActions';
 import {saveCardWithImages} from '~/store/media/mediaSlice';
 import {createMemoryServer} from '~testing/createMemoryServer';
 import {createChild, createTrial} from '~testing/factories';
-import {startDevice} from '~testing/startDevice';
+import {startDevice, startSyncedDevice} from '~testing/startDevice';
 import {CARD, CHILD, PROGRAM} from '~testing/teaching';
 
 import {
@@ -31,12 +31,6 @@ const refuseChanges = predicate => {
 
 const acceptChanges = () => refuseChanges(() => false);
 
-const startSynced = async records => {
-  const device = await startDevice(server, {records});
-  await device.sync();
-  return device;
-};
-
 /** Runs Retry or Discard on every sync error, then syncs. */
 const resolveErrors = async (device, command) => {
   await device.dispatch(
@@ -50,7 +44,7 @@ describe('a refused new record', () => {
 
   beforeEach(async () => {
     refuseChanges(({entity}) => entity === 'card');
-    device = await startSynced(PROGRAM);
+    device = await startSyncedDevice(server, {records: PROGRAM});
   });
 
   it('is listed with its reason', () => {
@@ -96,7 +90,7 @@ describe('a refused new record', () => {
 
 describe('Discard', () => {
   it('returns a refused edit to the server’s version', async () => {
-    const device = await startSynced(PROGRAM);
+    const device = await startSyncedDevice(server, {records: PROGRAM});
     refuseChanges(() => true);
     await device.dispatch(saveCardWithImages({id: CARD.id, sdText: 'Refused'}));
     await device.sync();
@@ -105,8 +99,8 @@ describe('Discard', () => {
   });
 
   it('brings the edit that a pull skipped for the refused one', async () => {
-    const device = await startSynced(PROGRAM);
-    const otherDevice = await startSynced();
+    const device = await startSyncedDevice(server, {records: PROGRAM});
+    const otherDevice = await startSyncedDevice(server);
     await otherDevice.dispatch(
       saveCardWithImages({id: CARD.id, sdText: 'Accepted'}),
     );
@@ -127,8 +121,8 @@ describe('Discard', () => {
   });
 
   it('keeps a child that another device edits during the pull', async () => {
-    const device = await startSynced(PROGRAM);
-    const otherDevice = await startSynced();
+    const device = await startSyncedDevice(server, {records: PROGRAM});
+    const otherDevice = await startSyncedDevice(server);
     refuseChanges(() => true);
     await device.dispatch(saveChild({id: CHILD.id, firstName: 'Refused'}));
     await device.sync();
@@ -151,7 +145,7 @@ describe('Discard', () => {
   });
 
   it('brings back a child whose deletion was refused', async () => {
-    const device = await startSynced(PROGRAM);
+    const device = await startSyncedDevice(server, {records: PROGRAM});
     refuseChanges(() => true);
     await device.dispatch(deleteChild(CHILD.id));
     await device.sync();
@@ -167,7 +161,7 @@ describe('a refused child', () => {
 
   beforeEach(async () => {
     refuseChanges(({id, op}) => id === CHILD.id && op === 'upsert');
-    device = await startSynced(PROGRAM);
+    device = await startSyncedDevice(server, {records: PROGRAM});
   });
 
   it('is listed alone, while their records wait in the outbox', () => {
@@ -201,9 +195,11 @@ describe('a refused child', () => {
 
 it('lists more refusals than one transaction can write', async () => {
   refuseChanges(({entity}) => entity === 'trial');
-  const device = await startSynced({
-    child: [CHILD],
-    trial: times(600, () => createTrial({childId: CHILD.id})),
+  const device = await startSyncedDevice(server, {
+    records: {
+      child: [CHILD],
+      trial: times(600, () => createTrial({childId: CHILD.id})),
+    },
   });
   expect(device.select(selectSyncErrors)).toHaveLength(600);
 });

@@ -8,7 +8,12 @@ import {selectValue} from '~/store/values/valuesSlice';
 import {createMemoryServer} from '~testing/createMemoryServer';
 import {FaultyDevice} from '~testing/FaultyDevice';
 import {readStoredValues, startDevice} from '~testing/startDevice';
-import {CARD, PROGRAM, startTeaching, tapCard} from '~testing/teaching';
+import {
+  CARD,
+  PROGRAM,
+  startCardSession,
+  recordCardTrial,
+} from '~testing/teaching';
 
 import {selectSyncStatus} from './syncSelectors';
 import {syncRequested} from './syncSlice';
@@ -55,24 +60,26 @@ const hasActiveSession = device =>
  * A command cut short by a kill may or may not be stored: its trial is in neither set, and counts in `uncertainCount`.
  */
 const STEP_HANDLERS = {
-  tap: async (faulty, {result}, model) => {
-    if (!hasActiveSession(faulty.device)) {
-      await faulty.run(startTeaching);
+  tap: async (faultyDevice, {result}, model) => {
+    if (!hasActiveSession(faultyDevice.device)) {
+      await faultyDevice.run(startCardSession);
     }
-    const outcome = await faulty.run(device => tapCard(device, result));
+    const outcome = await faultyDevice.run(device =>
+      recordCardTrial(device, result),
+    );
     if (outcome.status === 'confirmed') {
       model.keptIds.add(outcome.value.trial.id);
     }
     model.uncertainCount += outcome.status === 'killed' ? 1 : 0;
-    model.receipts.set(faulty, outcome.value);
+    model.receipts.set(faultyDevice, outcome.value);
   },
-  undo: async (faulty, _step, model) => {
-    const receipt = model.receipts.get(faulty);
-    model.receipts.delete(faulty);
+  undo: async (faultyDevice, _step, model) => {
+    const receipt = model.receipts.get(faultyDevice);
+    model.receipts.delete(faultyDevice);
     if (!receipt) {
       return;
     }
-    const {status} = await faulty.run(device =>
+    const {status} = await faultyDevice.run(device =>
       device.dispatch(undoTrial(receipt)),
     );
     if (status !== 'failed') {
@@ -83,15 +90,16 @@ const STEP_HANDLERS = {
     }
     model.uncertainCount += status === 'killed' ? 1 : 0;
   },
-  endSession: async (faulty, _step, model) => {
-    model.receipts.delete(faulty);
-    await faulty.run(device => device.dispatch(endSession()));
+  endSession: async (faultyDevice, _step, model) => {
+    model.receipts.delete(faultyDevice);
+    await faultyDevice.run(device => device.dispatch(endSession()));
   },
-  sync: faulty => faulty.run(device => device.sync()),
-  syncInBackground: faulty => faulty.device.dispatch(syncRequested()),
-  storageFault: (faulty, step) => faulty.scheduleStorageFault(step),
-  loseResponse: (faulty, step) => faulty.scheduleLostResponse(step),
-  relaunch: faulty => faulty.relaunch(),
+  sync: faultyDevice => faultyDevice.run(device => device.sync()),
+  syncInBackground: faultyDevice =>
+    faultyDevice.device.dispatch(syncRequested()),
+  storageFault: (faultyDevice, step) => faultyDevice.scheduleStorageFault(step),
+  loseResponse: (faultyDevice, step) => faultyDevice.scheduleLostResponse(step),
+  relaunch: faultyDevice => faultyDevice.relaunch(),
   advanceClock: () => jest.setSystemTime(Date.now() + 13 * HOUR_MS),
 };
 
@@ -121,10 +129,14 @@ const runSteps = async steps => {
       model,
     );
   }
-  for (const faulty of [...faultyDevices, ...faultyDevices, ...faultyDevices]) {
-    faulty.clearFaults();
-    await faulty.relaunch();
-    await faulty.device.sync();
+  for (const faultyDevice of [
+    ...faultyDevices,
+    ...faultyDevices,
+    ...faultyDevices,
+  ]) {
+    faultyDevice.clearFaults();
+    await faultyDevice.relaunch();
+    await faultyDevice.device.sync();
   }
   return {server, model, devices: faultyDevices.map(({device}) => device)};
 };
