@@ -4,7 +4,7 @@ import unionBy from 'lodash/unionBy';
 
 import {t} from '~/localization';
 import {deriveId} from '~/utils/ids';
-import {foldText} from '~/utils/text';
+import {isSameText} from '~/utils/text';
 
 export const ABC_LISTS = ['antecedent', 'behavior', 'consequence'];
 export const QUICK_FILL_LISTS = [...ABC_LISTS, 'reinforcer'];
@@ -43,4 +43,4 @@ export const listQuickFillItems = (storedItems, list) => {
 
 /** Returns the one of `items` that reads as `text`, whatever its case, accents and spacing. */
 export const findQuickFillItem = (items, text) =>
-  items.find(item => foldText(item.text) === foldText(text));
+  items.find(item => isSameText(item.text, text));

@@ -21,14 +21,14 @@ export const getDefaultCardIds = cards => {
  */
 export const restoreSelection = (program, {selection = {}, savedAt} = {}) => {
   const skillsWithCards = program.filter(({cards}) => cards.length > 0);
-  const isStillPicked = (card, cardIds) =>
+  const remainsSelected = (card, cardIds) =>
     cardIds?.includes(card.id) &&
     !(card.status === 'mastered' && card.statusChangedAt > savedAt);
   const entries = skillsWithCards
     .filter(({skill}) => skill.id in selection)
     .map(({skill, cards}) => {
       const cardIds = cards
-        .filter(card => isStillPicked(card, selection[skill.id]))
+        .filter(card => remainsSelected(card, selection[skill.id]))
         .map(card => card.id);
       return [skill.id, cardIds.length > 0 ? cardIds : null];
     });
@@ -40,7 +40,7 @@ export const restoreSelection = (program, {selection = {}, savedAt} = {}) => {
 };
 
 /** Returns the selection of the cards in `maintenanceStates` that are due. */
-export const selectDueCards = maintenanceStates => {
+export const createDueSelection = maintenanceStates => {
   const selection = {};
   for (const {card, type} of maintenanceStates) {
     if (type === 'due') {

@@ -7,7 +7,7 @@ import {listScheduleEvents} from './sessionTime';
 import {createStimulus} from './stimulus';
 
 /** Returns the trials that a card needs in a session of `sessionType` for that session to count. */
-export const getRequiredTrialCount = (sessionType, criteria) =>
+const getRequiredTrialCount = (sessionType, criteria) =>
   sessionType === 'teaching' ? criteria.minTrialsPerSession : 1;
 
 /** Returns a Map from each of `cardIds` that is still in `program` to its {card, skill, skillCards}, in order. */

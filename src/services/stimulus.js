@@ -4,7 +4,7 @@ import keyBy from 'lodash/keyBy';
 import minBy from 'lodash/minBy';
 import range from 'lodash/range';
 
-import {foldText} from '~/utils/text';
+import {isSameText} from '~/utils/text';
 
 import {getCardImageKeys, getCardLabel} from './program';
 import {drawIndex, shuffleValues} from './random';
@@ -13,18 +13,19 @@ const MIN_OPTION_COUNT = 2;
 
 const hasFace = card => Boolean(card.imageKey || card.displayText);
 
-const isSameText = (first, second) =>
-  Boolean(first && second) && foldText(first) === foldText(second);
+const haveSameText = (first, second, field) =>
+  Boolean(first[field] && second[field]) &&
+  isSameText(first[field], second[field]);
 
 /** Tells whether one card could be taken as the answer to the other. */
 const isAmbiguousPair = (first, second, presentation) =>
   intersection(getCardImageKeys(first), getCardImageKeys(second)).length > 0 ||
-  isSameText(first.displayText, second.displayText) ||
-  isSameText(first.targetResponse, second.targetResponse) ||
+  haveSameText(first, second, 'displayText') ||
+  haveSameText(first, second, 'targetResponse') ||
   // Match cards usually share one instruction; there the sample tells them apart.
-  (presentation === 'choice' && isSameText(first.sdText, second.sdText));
+  (presentation === 'choice' && haveSameText(first, second, 'sdText'));
 
-const selectDistractors = (card, candidates, {presentation, choiceCount}) => {
+const chooseDistractors = (card, candidates, {presentation, choiceCount}) => {
   const rowCards = [card];
   for (const candidate of candidates) {
     if (
@@ -69,7 +70,7 @@ const buildStimulus = ({
   if (presentation === 'picture' || !singleStimulus.sample) {
     return singleStimulus;
   }
-  const rowCards = selectDistractors(card, candidates, skill);
+  const rowCards = chooseDistractors(card, candidates, skill);
   if (rowCards.length + 1 < MIN_OPTION_COUNT) {
     return singleStimulus;
   }
@@ -95,12 +96,12 @@ export const chooseTargetIndex = (optionCount, trials, seedParts) => {
     rowTrials.filter(trial => trial.choiceCount === optionCount),
     'targetIndex',
   );
-  const wouldRunThree = index =>
+  const isThirdRepeat = index =>
     rowTrials.at(-1)?.targetIndex === index &&
     rowTrials.at(-2)?.targetIndex === index;
   return minBy(
     shuffleValues(range(optionCount), seedParts).filter(
-      index => !wouldRunThree(index),
+      index => !isThirdRepeat(index),
     ),
     index => useCounts[index] ?? 0,
   );

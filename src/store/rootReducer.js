@@ -5,22 +5,20 @@ import {daysSlice} from './days/daysSlice';
 import {historySlice} from './history/historySlice';
 import {mediaSlice} from './media/mediaSlice';
 import {recordsSlice} from './records/recordsSlice';
-import {syncSlice} from './sync/syncSlice';
 import {sessionSlice} from './session/sessionSlice';
+import {syncSlice} from './sync/syncSlice';
 import {valuesSlice} from './values/valuesSlice';
 
-const SLICES = [
+const combinedReducer = combineSlices(
   authSlice,
   daysSlice,
   historySlice,
   mediaSlice,
   recordsSlice,
-  syncSlice,
   sessionSlice,
+  syncSlice,
   valuesSlice,
-];
-
-const combinedReducer = combineSlices(...SLICES);
+);
 
 export const rootReducer = (state, action) =>
   combinedReducer(accountClosed.match(action) ? undefined : state, action);

@@ -7,10 +7,10 @@ import {graphsSaga} from './graphs/graphsSaga';
 import {historySaga} from './history/historySaga';
 import {mediaSaga} from './media/mediaSaga';
 import {programSaga} from './program/programSaga';
-import {syncSaga} from './sync/syncSaga';
 import {quickFillSaga} from './quickFill/quickFillSaga';
 import {reportsSaga} from './reports/reportsSaga';
 import {sessionSaga} from './session/sessionSaga';
+import {syncSaga} from './sync/syncSaga';
 import {valuesSaga} from './values/valuesSaga';
 
 /** These run while an account is open. An uncaught error in one closes the account until the user retries. */

@@ -13,3 +13,6 @@ export const normalizeText = text =>
 
 /** Returns a comparison key for `text` that ignores case, accents and spacing. */
 export const foldText = text => deburr(normalizeText(text)).toLowerCase();
+
+export const isSameText = (first, second) =>
+  foldText(first) === foldText(second);

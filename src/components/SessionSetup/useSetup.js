@@ -7,9 +7,9 @@ import {useChild} from '~/hooks/useChild';
 import {useToday} from '~/hooks/useToday';
 import {listMaintenanceStates} from '~/services/maintenance';
 import {
+  createDueSelection,
   listSetupSkills,
   restoreSelection,
-  selectDueCards,
 } from '~/services/sessionSetup';
 import {selectAggregates} from '~/store/history/historySelectors';
 import {getSetupKey} from '~/store/session/sessionKeys';
@@ -43,7 +43,7 @@ export const useSetup = (program, sessionType) => {
 
   const isMaintenance = sessionType === 'maintenance';
   const selection = isMaintenance
-    ? (checkSelection ?? selectDueCards(maintenanceStates))
+    ? (checkSelection ?? createDueSelection(maintenanceStates))
     : (teachingSelection ?? restoreSelection(program, lastSetup ?? {}));
   const setSelection = isMaintenance ? setCheckSelection : setTeachingSelection;
 

@@ -3,7 +3,7 @@ import union from 'lodash/union';
 
 import {PROMPTS} from '~/services/constants';
 import {isInRange} from '~/services/dateRange';
-import {foldText} from '~/utils/text';
+import {isSameText} from '~/utils/text';
 
 import {getBaselineSessionIds, poolDailyCounts} from './dailyCounts';
 import {getMasteryDates} from './masteryDates';
@@ -73,16 +73,16 @@ const POINT_BUILDERS = {
   cumulative_mastered: createMasteredPoints,
 };
 
-const hasRecords = aggregate =>
+const hasObservations = aggregate =>
   aggregate.totalTrialCount > 0 ||
   aggregate.sessions.length > 0 ||
   aggregate.behaviorCounts.length > 0;
 
 const createBehaviorPoints = (aggregates, targetBehavior) => {
   const isTarget = ({behavior}) =>
-    targetBehavior === null || foldText(behavior) === foldText(targetBehavior);
+    targetBehavior === null || isSameText(behavior, targetBehavior);
   return aggregates
-    .filter(hasRecords)
+    .filter(hasObservations)
     .map(({localDate, behaviorCounts}) =>
       createCountPoint(
         localDate,

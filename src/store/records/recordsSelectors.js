@@ -22,7 +22,7 @@ export const selectChildren = createSelector(
 );
 
 /** Selects a child's skills that are not archived, in order. */
-export const selectActiveSkills = createSelector(
+const selectActiveSkills = createSelector(
   [state => state.records.skill, selectChildId],
   listActiveRecords,
 );

@@ -20,7 +20,7 @@ export const updateActiveSession = (transaction, fields) =>
   });
 
 /** Returns the time fields of the active session's next event: after its last one, even if the clock was set back. */
-export const claimEventTime = (transaction, timeMs = Date.now()) => {
+export const allocateEventTime = (transaction, timeMs = Date.now()) => {
   const {lastEventAt, localDates} = getActiveSession(transaction);
   const time = createEventTime(
     new Date(Math.max(timeMs, Date.parse(lastEventAt) + 1)),
@@ -32,15 +32,10 @@ export const claimEventTime = (transaction, timeMs = Date.now()) => {
   return time;
 };
 
-/** Returns a stored session, or null if it was deleted. */
-export const readSession = async (transaction, {childId, id, localDate}) =>
-  (await transaction.readDay(childId, localDate)).sessions.find(
-    session => session.id === id,
-  ) ?? null;
-
+/** Returns the active session's record, or null if it was deleted. */
 export const readActiveSessionRecord = transaction => {
   const {childId, sessionId, localDates} = getActiveSession(transaction);
-  return readSession(transaction, {
+  return transaction.findRecord('session', {
     childId,
     id: sessionId,
     localDate: localDates[0],

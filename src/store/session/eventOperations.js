@@ -5,7 +5,7 @@ import {createEventTime} from '~/utils/dates';
 import {createId} from '~/utils/ids';
 
 import {
-  claimEventTime,
+  allocateEventTime,
   getActiveSession,
   readActiveSessionEvents,
   updateActiveSession,
@@ -19,7 +19,7 @@ const saveSessionEvent = (transaction, entity, fields) => {
     childId,
     sessionId,
     ...fields,
-    ...claimEventTime(transaction),
+    ...allocateEventTime(transaction),
   });
 };
 
@@ -42,7 +42,7 @@ export const storeTrial = async (transaction, fields) => {
     toStatus: 'in_training',
     setBy: 'auto',
     sessionId: trial.sessionId,
-    time: claimEventTime(transaction),
+    time: allocateEventTime(transaction),
   });
   return {trial, statusChange, previousStatusChangedAt: card.statusChangedAt};
 };
@@ -84,7 +84,7 @@ export const removeTrial = async (
 };
 
 export const storeSkip = (transaction, cardId) => {
-  const {at} = claimEventTime(transaction);
+  const {at} = allocateEventTime(transaction);
   updateActiveSession(transaction, {
     skips: [...getActiveSession(transaction).skips, {cardId, at}],
   });

@@ -4,11 +4,10 @@ import {createEventTime} from '~/utils/dates';
 import {createId} from '~/utils/ids';
 
 import {
-  claimEventTime,
+  allocateEventTime,
   getActiveSession,
   readActiveSessionEvents,
   readActiveSessionRecord,
-  readSession,
 } from './activeSession';
 import {
   ACTIVE_SESSION_KEY,
@@ -46,7 +45,7 @@ const updateSession = async (transaction, update) => {
   return session && transaction.save('session', update(session));
 };
 
-const rememberPrompts = async (transaction, childId) => {
+const storeLastPrompts = async (transaction, childId) => {
   const key = getLastPromptsKey(childId);
   const trials = await readActiveSessionEvents(transaction, 'trials');
   transaction.setValue(key, {
@@ -56,14 +55,14 @@ const rememberPrompts = async (transaction, childId) => {
 };
 
 const closeSession = async (transaction, endTimeMs) => {
-  const {at: endedAt} = claimEventTime(transaction, endTimeMs);
+  const {at: endedAt} = allocateEventTime(transaction, endTimeMs);
   const activeSession = getActiveSession(transaction);
   const session = await updateSession(transaction, openSession => ({
     ...endPause(openSession, endedAt),
     endedAt,
   }));
   if (session?.type === 'teaching') {
-    await rememberPrompts(transaction, session.childId);
+    await storeLastPrompts(transaction, session.childId);
     const queueKey = getSessionEvaluationKey(session.childId);
     enqueueCards(transaction, queueKey, session);
     await evaluateNextBatch(transaction, queueKey);
@@ -131,7 +130,7 @@ export const createSession = async (transaction, {selection, ...fields}) => {
 };
 
 export const storePauseState = (transaction, isPaused) => {
-  const {at} = claimEventTime(transaction);
+  const {at} = allocateEventTime(transaction);
   return updateSession(transaction, session =>
     isPaused ? startPause(session, at) : endPause(session, at),
   );
@@ -139,7 +138,7 @@ export const storePauseState = (transaction, isPaused) => {
 
 export const storeInterruption = async transaction => {
   const {lastEventAt} = getActiveSession(transaction);
-  const {at} = claimEventTime(transaction);
+  const {at} = allocateEventTime(transaction);
   await updateSession(transaction, session =>
     endPause(startPause(session, lastEventAt), at),
   );
@@ -151,7 +150,7 @@ export const storeSessionNotes = async (
   {session, instructorName, notes},
 ) => {
   await transaction.save('session', {
-    ...(await readSession(transaction, session)),
+    ...(await transaction.findRecord('session', session)),
     instructorName,
     notes,
   });
