@@ -6,6 +6,7 @@ from cardlark.api import Blueprint
 from cardlark.auth.accounts import delete_account, get_or_create_account
 from cardlark.auth.codes import consume_code, send_code
 from cardlark.auth.hashing import compute_hmac
+from cardlark.auth.rate_limits import limit_per_client_address
 from cardlark.auth.schemas import CodeRequestSchema, VerifyRequestSchema, VerifyResponseSchema
 from cardlark.auth.tokens import (
     get_account_id,
@@ -22,7 +23,7 @@ blueprint = Blueprint("auth", __name__)
 
 
 @blueprint.post("/auth/code")
-@limiter.limit(lambda: current_app.config["CODE_RATE_LIMIT_PER_ADDRESS"])
+@limit_per_client_address("CODE_RATE_LIMIT_PER_ADDRESS")
 @blueprint.arguments(CodeRequestSchema, as_kwargs=True)
 @blueprint.response(204)
 def request_code(email: str) -> None:
@@ -34,7 +35,7 @@ def request_code(email: str) -> None:
 
 
 @blueprint.post("/auth/verify")
-@limiter.limit(lambda: current_app.config["VERIFY_RATE_LIMIT_PER_ADDRESS"])
+@limit_per_client_address("VERIFY_RATE_LIMIT_PER_ADDRESS")
 @blueprint.arguments(VerifyRequestSchema, as_kwargs=True)
 @blueprint.response(200, VerifyResponseSchema)
 def verify_code(email: str, code: str) -> dict[str, Any]:

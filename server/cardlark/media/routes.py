@@ -2,6 +2,7 @@ from typing import Any
 from uuid import UUID
 
 from flask import Response, request, send_file
+from gevent.threadpool import ThreadPoolExecutor
 from werkzeug.datastructures import FileStorage
 
 from cardlark.api import Blueprint
@@ -17,9 +18,13 @@ MULTIPART_OVERHEAD_BYTES = 16 * 1024
 
 blueprint = Blueprint("media", __name__)
 
+# A native thread, so that a conversion does not stall the process's other requests. There is only
+# one because a conversion can take hundreds of megabytes.
+_conversion_pool = ThreadPoolExecutor(max_workers=1)
+
 
 def _convert_and_store(content: bytes) -> dict[str, Any]:
-    jpeg = convert_to_jpeg(content)
+    jpeg = _conversion_pool.submit(convert_to_jpeg, content).result()
     storage_key = store_image(get_account_id(), jpeg.content)
     return {"storage_key": storage_key, "width": jpeg.width, "height": jpeg.height}
 

@@ -19,15 +19,15 @@ class ReportCardEvent(ReportEvent):
     cardId: Id
     cardLabel: Annotated[str, limit_text(0, 300)]
     skillId: Id | None
-    skillName: Annotated[str, limit_text(1, 80)]
+    skillName: values.SkillName
 
 
 class ReportSession(ReportEvent):
     entity: Literal["session"]
     type: values.SessionType
     endedAt: Timestamp | None
-    instructorName: Annotated[str, limit_text(0, 80)] | None
-    notes: Annotated[str, limit_text(0, 4000)] | None
+    instructorName: values.InstructorName | None
+    notes: values.SessionNotes | None
 
 
 class ReportTrial(ReportCardEvent):
@@ -40,16 +40,16 @@ class ReportTrial(ReportCardEvent):
 
 class ReportReinforcementEvent(ReportEvent):
     entity: Literal["reinforcementEvent"]
-    reinforcer: Annotated[str, limit_text(1, 200)]
+    reinforcer: values.QuickFillText
 
 
 class ReportAbcEvent(ReportEvent):
     entity: Literal["abcEvent"]
-    antecedent: Annotated[str, limit_text(0, 200)]
-    behavior: Annotated[str, limit_text(1, 200)]
-    consequence: Annotated[str, limit_text(0, 200)]
-    durationSec: Annotated[int, Field(ge=0, le=86_400)] | None
-    intensity: Annotated[int, Field(ge=1, le=3)]
+    antecedent: values.OptionalQuickFillText
+    behavior: values.QuickFillText
+    consequence: values.OptionalQuickFillText
+    durationSec: values.DurationSec | None
+    intensity: values.Intensity
 
 
 class ReportStatusChange(ReportCardEvent):

@@ -20,7 +20,7 @@ class ChildPayload(StrictObject):
 
 class SkillPayload(StrictObject):
     childId: Id
-    name: Annotated[str, limit_text(1, 80)]
+    name: values.SkillName
     domain: Annotated[str, limit_text(1, 60)]
     description: Annotated[str, limit_text(0, 1000)] | None
     criteriaOverride: values.Criteria | None
@@ -65,8 +65,8 @@ class SessionPayload(StrictObject):
     endedAt: Timestamp | None
     localDate: Date
     utcOffsetMin: values.UtcOffset
-    instructorName: Annotated[str, limit_text(0, 80)] | None
-    notes: Annotated[str, limit_text(0, 4000)] | None
+    instructorName: values.InstructorName | None
+    notes: values.SessionNotes | None
     pauseIntervals: Annotated[list[values.PauseInterval], Field(max_length=1000, fail_fast=True)]
     deviceId: Annotated[str, limit_text(1, 100)]
     cardIds: Annotated[list[Id], Field(min_length=1, max_length=1000, fail_fast=True)]
@@ -77,7 +77,7 @@ class SessionPayload(StrictObject):
 
 class QuickFillItemPayload(StrictObject):
     list: values.QuickFillList
-    text: Annotated[str, limit_text(1, 200)]
+    text: values.QuickFillText
     useCount: values.Count
     archivedAt: Timestamp | None
 
@@ -122,16 +122,16 @@ class TrialPayload(EventPayload):
 class ReinforcementEventPayload(EventPayload):
     sessionId: Id
     trialId: Id | None
-    reinforcer: Annotated[str, limit_text(1, 200)]
+    reinforcer: values.QuickFillText
 
 
 class AbcEventPayload(EventPayload):
     sessionId: Id | None
-    antecedent: Annotated[str, limit_text(0, 200)]
-    behavior: Annotated[str, limit_text(1, 200)]
-    consequence: Annotated[str, limit_text(0, 200)]
-    durationSec: Annotated[int, Field(ge=0, le=86_400)] | None
-    intensity: Annotated[int, Field(ge=1, le=3)]
+    antecedent: values.OptionalQuickFillText
+    behavior: values.QuickFillText
+    consequence: values.OptionalQuickFillText
+    durationSec: values.DurationSec | None
+    intensity: values.Intensity
 
 
 class StatusChangePayload(EventPayload):

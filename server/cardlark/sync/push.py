@@ -27,7 +27,10 @@ _SELECT_CHILD_IDS = select(Child.id).filter_by(account_id=bindparam("account_id"
 
 
 def push_changes(account_id: UUID, token_id: UUID, items: list[Any]) -> dict[str, Any]:
-    """Apply the valid items, and return the response body with one result per item."""
+    """Apply the valid items, and return the response body with one result per item.
+
+    `token_id` is the pushing device's token.
+    """
     parsed_items = [parse_change(item) for item in items]
     account = lock_account(account_id)
     if account is None:

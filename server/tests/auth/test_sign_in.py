@@ -154,6 +154,30 @@ def test_codes_are_rate_limited_per_client_address_despite_forged_headers(
     assert [response.status_code for response in responses] == [204, 204, 429]
 
 
+@pytest.mark.parametrize(
+    ("addresses", "expected_statuses"),
+    [
+        (["2001:db8::1", "2001:db8::2"], [204, 429]),
+        (["2001:db8::1", "2001:db8:0:1::1"], [204, 204]),
+        (["::ffff:192.0.2.1", "::ffff:192.0.2.2"], [204, 204]),
+    ],
+    ids=["same IPv6 network", "two IPv6 networks", "two IPv4-mapped addresses"],
+)
+def test_ipv6_clients_are_rate_limited_per_network(
+    app, anonymous_client, monkeypatch, addresses, expected_statuses
+):
+    monkeypatch.setitem(app.config, "CODE_RATE_LIMIT_PER_ADDRESS", "1 per hour")
+
+    responses = [
+        anonymous_client.post(
+            "/auth/code", json={"email": EMAIL}, environ_base={"REMOTE_ADDR": address}
+        )
+        for address in addresses
+    ]
+
+    assert [response.status_code for response in responses] == expected_statuses
+
+
 def test_smtp_outage_is_reported_and_keeps_the_previous_code(
     app, anonymous_client, code, monkeypatch
 ):

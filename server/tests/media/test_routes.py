@@ -1,3 +1,4 @@
+import gevent
 import pytest
 
 from tests.helpers import get_error_code
@@ -22,6 +23,14 @@ def test_another_account_cannot_get_the_image(client, other_client):
     response = other_client.get(get_image_url(upload_image(client)))
 
     assert get_error_code(response) == (404, "not_found")
+
+
+def test_conversion_does_not_block_other_greenlets(client):
+    greenlet = gevent.spawn(lambda: "finished")
+
+    upload_image(client)
+
+    assert greenlet.value == "finished"
 
 
 def test_head_tells_whether_an_image_exists(client):
