@@ -3,6 +3,7 @@ from uuid import UUID
 
 from flask import Response, request, send_file
 from gevent.threadpool import ThreadPoolExecutor
+from gevent.util import wrap_errors
 from werkzeug.datastructures import FileStorage
 
 from cardlark.api import Blueprint
@@ -24,7 +25,10 @@ _conversion_pool = ThreadPoolExecutor(max_workers=1)
 
 
 def _convert_and_store(content: bytes) -> dict[str, Any]:
-    jpeg = _conversion_pool.submit(convert_to_jpeg, content).result()
+    # The pool would log a raised ApiError as a crash, so it is returned instead.
+    jpeg = _conversion_pool.submit(wrap_errors(ApiError, convert_to_jpeg), content).result()
+    if isinstance(jpeg, ApiError):
+        raise jpeg
     storage_key = store_image(get_account_id(), jpeg.content)
     return {"storage_key": storage_key, "width": jpeg.width, "height": jpeg.height}
 

@@ -33,6 +33,12 @@ def test_conversion_does_not_block_other_greenlets(client):
     assert greenlet.value == "finished"
 
 
+def test_refused_upload_logs_no_traceback(client, capfd):
+    upload_image(client, b"not an image")
+
+    assert capfd.readouterr().err == ""
+
+
 def test_head_tells_whether_an_image_exists(client):
     urls = [get_image_url(upload_image(client)), f"/media/{UNKNOWN_KEY}"]
 
