@@ -9,9 +9,9 @@ const {
   addSessionRecords,
   createProgramRecords,
   getPastDate,
-  seedRecords,
 } = require('./steps/seed');
-const {expect, goOffline, signIn, test} = require('./support');
+const {openSeededProgram} = require('./steps/sessionProgram');
+const {expect, goOffline, test} = require('./support');
 
 test.beforeEach(async ({page, email}) => {
   const records = createProgramRecords();
@@ -19,9 +19,7 @@ test.beforeEach(async ({page, email}) => {
     {result: 'correct'},
     {result: 'incorrect'},
   ]);
-  await seedRecords(email, records);
-  await signIn(page, email);
-  await openChild(page, 'Maya');
+  await openSeededProgram(page, email, records);
   await openGraphs(page);
 });
 

@@ -13,6 +13,7 @@ const {
   getPastDate,
   seedRecords,
 } = require('./steps/seed');
+const {openSeededProgram} = require('./steps/sessionProgram');
 const {expect, signIn, test} = require('./support');
 
 const getTop = async locator => (await locator.boundingBox()).y;
@@ -104,10 +105,8 @@ test('Needs attention gives the evidence for a stalled card', async ({
       results.map(result => ({result})),
     );
   }
-  await seedRecords(email, records);
 
-  await signIn(page, email);
-  await openChild(page, 'Maya');
+  await openSeededProgram(page, email, records);
 
   await expect(
     page.getByText('No gain in the last 5 sessions: 25%, 25%, 25%, 25%, 25%.'),

@@ -1,4 +1,3 @@
-const {openChild} = require('./steps/children');
 const {getTableValues, openGraphs} = require('./steps/graphs');
 const {
   chooseReportDate,
@@ -14,16 +13,10 @@ const {
   createSeedTime,
   factories,
   getPastDate,
-  seedRecords,
 } = require('./steps/seed');
 const {getButton} = require('./steps/session');
-const {
-  createUniqueEmail,
-  expect,
-  signIn,
-  test,
-  waitForMessage,
-} = require('./support');
+const {openSeededProgram} = require('./steps/sessionProgram');
+const {createUniqueEmail, expect, test, waitForMessage} = require('./support');
 
 const DATE = getPastDate(2);
 
@@ -34,9 +27,7 @@ const createDayRecords = (trialCount, childFields) => {
 };
 
 const openDay = async (page, email, records) => {
-  await seedRecords(email, records);
-  await signIn(page, email);
-  await openChild(page, 'Maya');
+  await openSeededProgram(page, email, records);
   await openReports(page);
   await chooseReportDate(page, DATE);
 };

@@ -87,6 +87,14 @@ const SCREENS = [
   ['Reports', [OPEN_CHILD, tab('Reports')], 'Cow · Correct'],
 ];
 
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
+afterEach(() => {
+  jest.useRealTimers();
+});
+
 describe.each([
   ['tablet', {width: 1180, height: 820}],
   ['phone', {width: 390, height: 844}],

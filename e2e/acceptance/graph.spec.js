@@ -1,12 +1,11 @@
-const {openChild} = require('../steps/children');
 const {getSavedGraphs, getTableValues, openGraphs} = require('../steps/graphs');
 const {
   addSessionRecords,
   createProgramRecords,
   getPastDate,
-  seedRecords,
 } = require('../steps/seed');
-const {expect, signIn, test} = require('../support');
+const {openSeededProgram} = require('../steps/sessionProgram');
+const {expect, test} = require('../support');
 
 const CORRECT = {result: 'correct'};
 const INCORRECT = {result: 'incorrect'};
@@ -21,9 +20,7 @@ test('acceptance check 11: graph', async ({page, email}) => {
   ]);
   addSessionRecords(records, getPastDate(3), [CORRECT, INCORRECT]);
   addSessionRecords(records, getPastDate(1), [CORRECT, CORRECT, CORRECT]);
-  await seedRecords(email, records);
-  await signIn(page, email);
-  await openChild(page, 'Maya');
+  await openSeededProgram(page, email, records);
   await openGraphs(page);
 
   await page.getByRole('radio', {name: '7 days'}).click();

@@ -1,11 +1,10 @@
-const {openChild} = require('../steps/children');
 const {
   getEmailButton,
   getEventRows,
   openReports,
   readEmailSection,
 } = require('../steps/reports');
-const {createProgramRecords, seedRecords} = require('../steps/seed');
+const {createProgramRecords} = require('../steps/seed');
 const {
   endSession,
   expectTrialCount,
@@ -14,21 +13,19 @@ const {
   recordTrial,
   startSession,
 } = require('../steps/session');
+const {openSeededProgram} = require('../steps/sessionProgram');
 const {
   createUniqueEmail,
   expect,
   goOffline,
   goOnline,
   listMessages,
-  signIn,
   test,
   waitForMessage,
 } = require('../support');
 
 const openNewChild = async (page, email, childFields) => {
-  await seedRecords(email, createProgramRecords(childFields));
-  await signIn(page, email);
-  await openChild(page, 'Maya');
+  await openSeededProgram(page, email, createProgramRecords(childFields));
 };
 
 const runSession = async (page, results) => {

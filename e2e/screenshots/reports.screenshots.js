@@ -12,15 +12,14 @@ const {
   createSeedTime,
   factories,
   getPastDate,
-  seedRecords,
 } = require('../steps/seed');
+const {openSeededProgram} = require('../steps/sessionProgram');
 const {signInToDemo} = require('../steps/sync');
 const {
   createUniqueEmail,
   expect,
   goOffline,
   goOnline,
-  signIn,
   test,
   waitForMessage,
 } = require('../support');
@@ -96,9 +95,7 @@ test('Reports with long text, empty and failed', async ({page, email}) => {
       ...createSeedTime(date, 600),
     }),
   ];
-  await seedRecords(email, records);
-  await signIn(page, email);
-  await openChild(page, 'Maya');
+  await openSeededProgram(page, email, records);
   await openReports(page);
   await expect(page.getByRole('button', {name: /^See /})).toBeVisible();
   await captureScreen(page, 'reports-empty');
