@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import {ChipGroup} from '~/common/Chip/ChipGroup';
+import {useLayout} from '~/hooks/useLayout';
 import {useToday} from '~/hooks/useToday';
 import {t} from '~/localization';
 import {
@@ -20,13 +21,14 @@ const OPTIONS = [...Object.keys(PRESET_RANGES), CUSTOM].map(value => ({
 
 /** Chooses a `range` as `resolveRange` reads it: a preset, or two dates. */
 export const DateRangePicker = ({range, onChange}) => {
+  const {isTablet} = useLayout();
   const today = useToday();
   const {startDate, endDate} = resolveRange(range, today);
   const isCustom = !(range in PRESET_RANGES);
   return (
-    <View style={styles.picker}>
+    <View style={[styles.picker, !isTablet && styles.phonePicker]}>
       <ChipGroup
-        isScrollable
+        isJustified={!isTablet}
         label={t('graphs.range')}
         options={OPTIONS}
         value={isCustom ? CUSTOM : range}
@@ -58,5 +60,6 @@ export const DateRangePicker = ({range, onChange}) => {
 
 const styles = StyleSheet.create({
   picker: {maxWidth: '100%', gap: spacing.sm},
+  phonePicker: {width: '100%'},
   dates: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
 });

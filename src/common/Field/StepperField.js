@@ -20,38 +20,40 @@ export const StepperField = ({control, name, label, hint, range}) => {
   const changeBy = amount => field.onChange(clamp(number + amount, min, max));
 
   return (
-    <View style={styles.row}>
-      <View style={styles.rowText}>
-        <Text variant="label">{label}</Text>
-        <FieldMessage error={fieldState.error?.message} hint={hint} />
+    <View style={styles.field}>
+      <View style={styles.row}>
+        <Text variant="label" style={styles.rowText}>
+          {label}
+        </Text>
+        <View style={styles.stepper}>
+          <IconButton
+            variant="secondary"
+            icon={Minus}
+            label={t('common.decrease', {label})}
+            disabled={number <= min}
+            onPress={() => changeBy(-step)}
+          />
+          <Input
+            ref={field.ref}
+            label={label}
+            inputMode="numeric"
+            selectTextOnFocus
+            value={String(field.value)}
+            isInvalid={fieldState.invalid}
+            style={styles.stepperInput}
+            onChangeText={field.onChange}
+            onBlur={field.onBlur}
+          />
+          <IconButton
+            variant="secondary"
+            icon={Plus}
+            label={t('common.increase', {label})}
+            disabled={number >= max}
+            onPress={() => changeBy(step)}
+          />
+        </View>
       </View>
-      <View style={styles.stepper}>
-        <IconButton
-          variant="secondary"
-          icon={Minus}
-          label={t('common.decrease', {label})}
-          disabled={number <= min}
-          onPress={() => changeBy(-step)}
-        />
-        <Input
-          ref={field.ref}
-          label={label}
-          inputMode="numeric"
-          selectTextOnFocus
-          value={String(field.value)}
-          isInvalid={fieldState.invalid}
-          style={styles.stepperInput}
-          onChangeText={field.onChange}
-          onBlur={field.onBlur}
-        />
-        <IconButton
-          variant="secondary"
-          icon={Plus}
-          label={t('common.increase', {label})}
-          disabled={number >= max}
-          onPress={() => changeBy(step)}
-        />
-      </View>
+      <FieldMessage error={fieldState.error?.message} hint={hint} />
     </View>
   );
 };

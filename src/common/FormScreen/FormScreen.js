@@ -12,7 +12,6 @@ import {useDeferredSignOut} from '~/hooks/useDeferredSignOut';
 import {useLayout} from '~/hooks/useLayout';
 import {t} from '~/localization';
 import {sizes, spacing} from '~/theme';
-import {showErrorToast} from '~/utils/toast';
 
 const ASIDE_WIDTH = 440;
 
@@ -49,9 +48,8 @@ export const FormScreen = ({
     }
   }, [isFinished, navigation]);
 
-  const submitForm = form.handleSubmit(
-    async values => setIsSaved((await onSave(values)).isSuccess),
-    () => showErrorToast(t('common.validation.checkFields')),
+  const submitForm = form.handleSubmit(async values =>
+    setIsSaved((await onSave(values)).isSuccess),
   );
   const asideWidth = aside ? ASIDE_WIDTH : 0;
   const column = [

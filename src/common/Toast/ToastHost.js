@@ -46,6 +46,7 @@ export const ToastHost = () => {
 const styles = StyleSheet.create({
   toast: {
     maxWidth: 520,
+    pointerEvents: 'none',
     marginHorizontal: spacing.lg,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,

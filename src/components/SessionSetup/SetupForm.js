@@ -19,6 +19,7 @@ const SESSION_TYPES = ['teaching', 'baseline', 'maintenance'];
 
 const TypePicker = ({sessionType, dueCount, onChange}) => {
   const child = useChild();
+  const {isTablet} = useLayout();
   const options = SESSION_TYPES.map(type => ({
     value: type,
     label:
@@ -29,6 +30,7 @@ const TypePicker = ({sessionType, dueCount, onChange}) => {
   return (
     <View style={styles.field}>
       <ChipGroup
+        isJustified={!isTablet}
         label={t('sessionSetup.type')}
         options={options}
         value={sessionType}
@@ -57,6 +59,7 @@ export const SetupForm = ({program, sessionType, onChangeType}) => {
       <FlatList
         data={setup.skills}
         keyExtractor={({skill}) => skill.id}
+        windowSize={5}
         style={styles.flexible}
         contentContainerStyle={[styles.list, {paddingHorizontal: gutter}]}
         ListHeaderComponent={

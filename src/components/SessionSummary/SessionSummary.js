@@ -17,7 +17,6 @@ import {useLayout} from '~/hooks/useLayout';
 import {t} from '~/localization';
 import {getElapsedSec} from '~/services/sessionTime';
 import {saveSessionNotes} from '~/store/session/sessionActions';
-import {showErrorToast} from '~/utils/toast';
 
 import {CardResults} from './CardResults';
 import {Promotions} from './Promotions';
@@ -80,14 +79,11 @@ export const SessionSummary = ({records, onLeave}) => {
   });
   const {isDirty, isSubmitting} = formState;
 
-  const submitForm = handleSubmit(
-    async values => {
-      if (!isDirty || (await runSave({session, ...values})).isSuccess) {
-        onLeave();
-      }
-    },
-    () => showErrorToast(t('common.validation.checkFields')),
-  );
+  const submitForm = handleSubmit(async values => {
+    if (!isDirty || (await runSave({session, ...values})).isSuccess) {
+      onLeave();
+    }
+  });
   useAndroidBack(submitForm);
 
   return (

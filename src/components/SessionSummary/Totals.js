@@ -2,6 +2,7 @@ import {View} from 'react-native';
 
 import {Text} from '~/common/Text/Text';
 import {Tile} from '~/common/Tile/Tile';
+import {useLayout} from '~/hooks/useLayout';
 import {t} from '~/localization';
 import {formatShare} from '~/localization/formatNumber';
 import {countTrials} from '~/services/dayAggregate';
@@ -9,6 +10,7 @@ import {countTrials} from '~/services/dayAggregate';
 import {styles} from './styles';
 
 export const Totals = ({records}) => {
+  const {isTablet} = useLayout();
   const counts = countTrials(records.trials);
   const totals = {
     trials: records.trials.length,
@@ -21,7 +23,10 @@ export const Totals = ({records}) => {
     <Tile>
       <View style={styles.totals}>
         {Object.entries(totals).map(([name, value]) => (
-          <View key={name} accessible style={styles.total}>
+          <View
+            key={name}
+            accessible
+            style={[styles.total, !isTablet && styles.phoneTotal]}>
             <Text variant="title">{value}</Text>
             <Text variant="caption">{t(`sessionSummary.totals.${name}`)}</Text>
           </View>

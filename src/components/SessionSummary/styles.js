@@ -12,8 +12,9 @@ export const styles = StyleSheet.create({
   panes: {gap: spacing.lg},
   twoPanes: {flexDirection: 'row', alignItems: 'flex-start'},
   sidePane: {width: 380},
-  totals: {...row, flexWrap: 'wrap', rowGap: spacing.md},
-  total: {flexGrow: 1, flexBasis: 92, alignItems: 'center'},
+  totals: {flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md},
+  total: {minWidth: '20%', alignItems: 'center'},
+  phoneTotal: {minWidth: '33.33%'},
   celebration: {
     padding: spacing.tile,
     gap: spacing.lg,

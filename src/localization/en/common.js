@@ -32,7 +32,6 @@ export const common = {
   validation: {
     tooLong: 'Use {{max, number}} characters or fewer.',
     wholeNumber: 'Enter a whole number from {{min}} to {{max}}.',
-    checkFields: 'Check the fields marked in red.',
   },
   recipients: {
     label: 'Report recipients',
