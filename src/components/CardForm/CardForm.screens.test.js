@@ -17,6 +17,14 @@ import {CARD, PROGRAM} from '~testing/teaching';
 let server;
 let platform;
 
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
+afterEach(() => {
+  jest.useRealTimers();
+});
+
 beforeEach(async () => {
   server = createMediaServer();
   platform = await createSignedInPlatform();

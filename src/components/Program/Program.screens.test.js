@@ -23,6 +23,14 @@ const openCowMenu = async records => {
 const createSiblingCard = fields =>
   createCard({childId: CHILD.id, skillId: SKILL.id, sortOrder: 1, ...fields});
 
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
+afterEach(() => {
+  jest.useRealTimers();
+});
+
 it('marks a library skill once it is added', async () => {
   await openProgram({child: [CHILD]});
   await pressButton('Add from library');

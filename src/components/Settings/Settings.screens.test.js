@@ -24,6 +24,14 @@ const confirmDeletion = async text => {
   await pressButton('Delete everything');
 };
 
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
+afterEach(() => {
+  jest.useRealTimers();
+});
+
 it('warns of unsent changes before signing out', async () => {
   await openSettings(createOfflineNetwork());
   await pressButton('Sign out');
