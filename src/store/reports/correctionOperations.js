@@ -10,6 +10,9 @@ import {
 import {countItemUse} from '~/store/quickFill/quickFillOperations';
 import {deriveId} from '~/utils/ids';
 
+/** A deletion wins over this many successive edits of the same event on an offline device. */
+const MAX_REPLACEMENT_DEPTH = 5;
+
 /** Another device changed the event while it was open for editing. */
 export class StaleEventError extends Error {
   name = 'StaleEventError';
@@ -23,14 +26,26 @@ const readEvent = async (transaction, entity, event) => {
   return record;
 };
 
-/** The new id is derived, so two devices that correct one event leave one replacement. */
+/** The id is derived, so two devices that correct one event leave one replacement. */
+const deriveReplacementId = id => deriveId('replacement', id);
+
 const replaceEvent = async (transaction, entity, record, fields) => {
   await transaction.remove(entity, record);
   await transaction.save(entity, {
     ...record,
     ...fields,
-    id: deriveId('replacement', record.id),
+    id: deriveReplacementId(record.id),
   });
+};
+
+/** Also tombstones the ids that offline edits of `record` on another device would create. */
+const removeWithReplacements = async (transaction, entity, record) => {
+  await transaction.remove(entity, record);
+  let {id} = record;
+  for (let depth = 0; depth < MAX_REPLACEMENT_DEPTH; depth += 1) {
+    id = deriveReplacementId(id);
+    await transaction.remove(entity, {...record, id});
+  }
 };
 
 /** Runs `changeTrial()`, then moves the automatic status of the card `cardId` as the corrected history requires. */
@@ -91,7 +106,12 @@ export const replaceAbcEvent = async (transaction, {event, ...fields}) => {
 /** Unlike Undo, this keeps a trial's reinforcer: it was given. */
 export const removeEvent = async (transaction, event) => {
   const record = await readEvent(transaction, event.entity, event);
-  const removeRecord = () => transaction.remove(event.entity, record);
+  if (event.entity === 'reinforcementEvent') {
+    await transaction.remove(event.entity, record);
+    return;
+  }
+  const removeRecord = () =>
+    removeWithReplacements(transaction, event.entity, record);
   await (event.entity === 'trial'
     ? changeTrialAndEvaluate(transaction, record.cardId, removeRecord)
     : removeRecord());

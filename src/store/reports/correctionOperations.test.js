@@ -1,4 +1,4 @@
-import {DEFAULT_CRITERIA} from '~/services/constants';
+import {DEFAULT_CRITERIA, PROMPTS} from '~/services/constants';
 import {createCardSessions} from '~testing/createCardSessions';
 import {createMemoryServer} from '~testing/createMemoryServer';
 import {
@@ -210,5 +210,42 @@ describe('editAbcEvent', () => {
     expect(server.account.listRecords('abcEvent')).toMatchObject([
       {behavior: 'Humming', durationSec: 5, intensity: 2, at: abcEvent.at},
     ]);
+  });
+});
+
+describe.each([
+  [
+    'trial',
+    (trial, count) => editTrial({trial, ...CORRECT, prompt: PROMPTS[count]}),
+  ],
+  [
+    'abcEvent',
+    (event, count) => editAbcEvent({...event, event, durationSec: count}),
+  ],
+])('deleting a %s that an offline device edited', (entity, createEdit) => {
+  it.each([
+    {editCount: 1, isDeletionFirst: true},
+    {editCount: 1, isDeletionFirst: false},
+    {editCount: 5, isDeletionFirst: true},
+  ])('leaves no replacement: %j', async ({editCount, isDeletionFirst}) => {
+    const {server, device} = await setUpHistory(['+']);
+    const editingDevice = await startDevice(server);
+    await editingDevice.sync();
+
+    const [event] = await device.readEvents(entity);
+    await device.dispatch(deleteEvent({...event, entity}));
+    for (let count = 1; count <= editCount; count += 1) {
+      const [currentEvent] = await editingDevice.readEvents(entity);
+      await editingDevice.dispatch(createEdit(currentEvent, count));
+    }
+    if (isDeletionFirst) {
+      await device.sync();
+    }
+    await editingDevice.sync();
+    await device.sync();
+    await editingDevice.sync();
+
+    expect(await device.readEvents(entity)).toEqual([]);
+    expect(await editingDevice.readEvents(entity)).toEqual([]);
   });
 });
