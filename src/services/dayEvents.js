@@ -2,6 +2,7 @@ import sortBy from 'lodash/sortBy';
 
 import {t} from '~/localization';
 
+import {isHigherStatus} from './mastery';
 import {getCardLabel} from './program';
 
 /** Archived records keep their labels. One that has not been pulled yet gets a generic label. */
@@ -13,6 +14,27 @@ const getCardFields = (cardId, {skillsById, cardsById}) => {
     skillName: skillsById[card?.skillId]?.name ?? t('teaching.unknownSkill'),
   };
 };
+
+/**
+ * Offline devices each log a card's promotion from the status that they last saw.
+ * Omits an automatic change whose `fromStatus` is not the card's previous listed `toStatus`.
+ */
+const omitStaleChanges = statusChanges => {
+  const statusesByCardId = new Map();
+  return sortBy(statusChanges, 'at').filter(
+    ({cardId, fromStatus, toStatus, setBy}) => {
+      const listedStatus = statusesByCardId.get(cardId) ?? fromStatus;
+      if (setBy === 'auto' && fromStatus !== listedStatus) {
+        return false;
+      }
+      statusesByCardId.set(cardId, toStatus);
+      return true;
+    },
+  );
+};
+
+export const isDemotion = ({fromStatus, toStatus}) =>
+  isHigherStatus(fromStatus, toStatus);
 
 /**
  * Lists the sessions and events of `day`, oldest first. Each item is its record plus `entity`.
@@ -36,7 +58,7 @@ export const listDayEvents = (day, program) => {
       ...labelRecords('trial', day.trials),
       ...labelRecords('reinforcementEvent', day.reinforcementEvents),
       ...labelRecords('abcEvent', day.abcEvents),
-      ...labelRecords('statusChange', day.statusChanges),
+      ...labelRecords('statusChange', omitStaleChanges(day.statusChanges)),
     ],
     'at',
   );

@@ -64,3 +64,50 @@ describe('listDayEvents', () => {
     });
   });
 });
+
+describe('status changes from several devices', () => {
+  const START = {fromStatus: 'not_started', toStatus: 'in_training'};
+  const ACQUISITION = {fromStatus: 'in_training', toStatus: 'acquired'};
+  const DEMOTION = {fromStatus: 'acquired', toStatus: 'in_training'};
+
+  it.each([
+    {
+      name: 'lists a repeated promotion once',
+      changes: [START, START, ACQUISITION, ACQUISITION],
+      expected: ['in_training', 'acquired'],
+    },
+    {
+      name: 'omits an automatic change that a manual one preceded',
+      changes: [{...START, toStatus: 'acquired', setBy: 'manual'}, START],
+      expected: ['acquired'],
+    },
+    {
+      name: 'keeps a manual change from a stale status',
+      changes: [START, {...START, toStatus: 'mastered', setBy: 'manual'}],
+      expected: ['in_training', 'mastered'],
+    },
+    {
+      name: 'keeps a promotion after a demotion',
+      changes: [ACQUISITION, DEMOTION, ACQUISITION],
+      expected: ['acquired', 'in_training', 'acquired'],
+    },
+    {
+      name: 'keeps the same change of another card',
+      changes: [START, {...START, cardId: 'pig'}],
+      expected: ['in_training', 'in_training'],
+    },
+  ])('$name', ({changes, expected}) => {
+    const day = createDay({
+      statusChanges: changes.map((change, index) => ({
+        cardId: 'cow',
+        setBy: 'auto',
+        at: `2027-01-10T09:0${index}:00.000Z`,
+        ...change,
+      })),
+    });
+
+    expect(
+      listDayEvents(day, EMPTY_PROGRAM).map(event => event.toStatus),
+    ).toEqual(expected);
+  });
+});

@@ -14,6 +14,7 @@ PROMPTS = {
     "partial_physical": "Partial physical prompt",
     "full_physical": "Full physical prompt",
 }
+# Lowest first.
 STATUSES = {
     "not_started": "not started",
     "in_training": "in training",
@@ -30,11 +31,15 @@ INTENSITIES = {1: "Mild", 2: "Moderate", 3: "Severe"}
 
 @dataclass(frozen=True)
 class EventLine:
-    """`style` is a trial's result, or else the event's entity."""
+    """`style` is a trial's result, or else the event's entity.
+
+    `mark` is the same, except that a status change is a promotion, mastery or demotion.
+    """
 
     time: str
     utc_offset: str
     style: str
+    mark: str
     title: str
     detail: str
     notes: str | None
@@ -42,10 +47,12 @@ class EventLine:
 
 def describe_event(event: Event) -> EventLine:
     title, detail = _DESCRIBERS[event["entity"]](event)
+    style = event.get("result") or event["entity"]
     return EventLine(
         time=_format_recorded_time(event["at"], event["utcOffsetMin"]),
         utc_offset=_format_utc_offset(event["utcOffsetMin"]),
-        style=event.get("result") or event["entity"],
+        style=style,
+        mark=_classify_status_change(event) if style == "statusChange" else style,
         title=title,
         detail=detail,
         notes=event.get("notes"),
@@ -110,10 +117,18 @@ def _describe_behavior(event: Event) -> tuple[str, str]:
     )
 
 
+def _classify_status_change(event: Event) -> str:
+    statuses = list(STATUSES)
+    if statuses.index(event["toStatus"]) < statuses.index(event["fromStatus"]):
+        return "demotion"
+    return "mastery" if event["toStatus"] == "mastered" else "promotion"
+
+
 def _describe_status_change(event: Event) -> tuple[str, str]:
     cause = "Set by hand" if event["setBy"] == "manual" else None
+    verb = "moved back to" if _classify_status_change(event) == "demotion" else "is now"
     return (
-        _join_parts(f"{event['cardLabel']} is now {STATUSES[event['toStatus']]}"),
+        _join_parts(f"{event['cardLabel']} {verb} {STATUSES[event['toStatus']]}"),
         _join_parts(event["skillName"], f"Previously {STATUSES[event['fromStatus']]}", cause),
     )
 

@@ -142,3 +142,22 @@ def test_line_break_in_a_name_stays_inside_the_subject(client, send_events):
     push(client, build_upsert("child", firstName="Al\r\nBcc: x@example.com"))
 
     assert send_events().subject.startswith("Al Bcc: x@example.com\u2019s daily report")
+
+
+@pytest.mark.parametrize(
+    ("from_status", "to_status", "expected_mark", "expected_title"),
+    [
+        ("not_started", "in_training", "↑", "Cow is now in training"),
+        ("acquired", "mastered", "★", "Cow is now mastered"),
+        ("mastered", "acquired", "↓", "Cow moved back to acquired"),
+    ],
+)
+def test_status_change_shows_its_direction(
+    send_events, from_status, to_status, expected_mark, expected_title
+):
+    message = send_events(
+        build_report_event("statusChange", fromStatus=from_status, toStatus=to_status)
+    )
+
+    assert f"<b>{expected_mark}</b></td><td>{expected_title}<br>" in message.html
+    assert expected_title in read_section(message, "STATUS CHANGES")[0]

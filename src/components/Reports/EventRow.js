@@ -4,27 +4,31 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import {memo} from 'react';
 import {View} from 'react-native';
 
-import {STATUS_ICONS, StatusBadge} from '~/common/Badge/StatusBadge';
+import {STATUS_ICONS} from '~/common/Badge/StatusBadge';
 import {IconCircle} from '~/common/IconCircle/IconCircle';
 import {RESULT_ICONS} from '~/common/IconCircle/resultIcons';
 import {Text} from '~/common/Text/Text';
 import {Touchable} from '~/common/Touchable/Touchable';
 import {useLayout} from '~/hooks/useLayout';
 import {t} from '~/localization';
+import {isDemotion} from '~/services/dayEvents';
 import {colors, MAX_FONT_SCALE, resultTones, statusTones, tones} from '~/theme';
 import {formatRecordedTime, formatUtcOffset} from '~/utils/recordedTime';
 
 import {describeEvent} from './eventText';
+import {DEMOTION_SYMBOL, StatusChangeBadge} from './StatusChangeBadge';
 import {styles} from './styles';
 
 const TIME_WIDTH = 80;
 
-const getSymbol = ({entity, result, toStatus}) => {
+const getSymbol = ({entity, result, fromStatus, toStatus}) => {
   switch (entity) {
     case 'trial':
       return {icon: RESULT_ICONS[result], tone: resultTones[result]};
     case 'statusChange':
-      return {icon: STATUS_ICONS[toStatus], tone: statusTones[toStatus]};
+      return isDemotion({fromStatus, toStatus})
+        ? DEMOTION_SYMBOL
+        : {icon: STATUS_ICONS[toStatus], tone: statusTones[toStatus]};
     case 'abcEvent':
       return {icon: Flag, tone: tones.accent};
     default:
@@ -61,7 +65,7 @@ export const EventRow = memo(({event, showsUtcOffset, onSelect}) => {
   return event.entity === 'statusChange' ? (
     <View accessible style={styles.eventRow}>
       {content}
-      {isTablet && <StatusBadge status={event.toStatus} />}
+      {isTablet && <StatusChangeBadge change={event} />}
     </View>
   ) : (
     <Touchable

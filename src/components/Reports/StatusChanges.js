@@ -1,12 +1,12 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 
-import {StatusBadge} from '~/common/Badge/StatusBadge';
 import {Button} from '~/common/Button/Button';
 import {Text} from '~/common/Text/Text';
 import {Tile} from '~/common/Tile/Tile';
 import {t} from '~/localization';
 
+import {StatusChangeBadge} from './StatusChangeBadge';
 import {styles} from './styles';
 
 const COLLAPSED_COUNT = 3;
@@ -19,13 +19,13 @@ export const StatusChanges = ({statusChanges}) => {
     .reverse();
   return (
     <Tile title={t('reports.statusChanges.title')}>
-      {visibleChanges.map(({id, cardLabel, skillName, toStatus}) => (
-        <View key={id} accessible style={styles.row}>
+      {visibleChanges.map(change => (
+        <View key={change.id} accessible style={styles.row}>
           <View style={styles.fill}>
-            <Text style={styles.rowTitle}>{cardLabel}</Text>
-            <Text variant="caption">{skillName}</Text>
+            <Text style={styles.rowTitle}>{change.cardLabel}</Text>
+            <Text variant="caption">{change.skillName}</Text>
           </View>
-          <StatusBadge status={toStatus} />
+          <StatusChangeBadge change={change} />
         </View>
       ))}
       {visibleChanges.length < statusChanges.length && (

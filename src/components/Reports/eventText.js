@@ -1,11 +1,13 @@
 import {t} from '~/localization';
+import {isDemotion} from '~/services/dayEvents';
 import {formatRecordedTime, getRecordedTime} from '~/utils/recordedTime';
 
 const SECONDS_PER_MINUTE = 60;
 
 const joinParts = (...parts) => parts.filter(Boolean).join(' · ');
 
-const formatStatus = status => t(`teaching.statuses.${status}`).toLowerCase();
+export const formatStatus = status =>
+  t(`teaching.statuses.${status}`).toLowerCase();
 
 const formatDuration = durationSec => {
   const minutes = Math.floor(durationSec / SECONDS_PER_MINUTE);
@@ -68,10 +70,15 @@ const DESCRIBERS = {
       ) || t('reports.events.behavior'),
   }),
   statusChange: ({cardLabel, skillName, fromStatus, toStatus, setBy}) => ({
-    title: t('reports.events.statusChange', {
-      card: cardLabel,
-      status: formatStatus(toStatus),
-    }),
+    title: t(
+      isDemotion({fromStatus, toStatus})
+        ? 'reports.events.demotion'
+        : 'reports.events.statusChange',
+      {
+        card: cardLabel,
+        status: formatStatus(toStatus),
+      },
+    ),
     detail: joinParts(
       skillName,
       t('reports.events.previousStatus', {status: formatStatus(fromStatus)}),

@@ -34,6 +34,7 @@ export const reports = {
   statusChanges: {
     title: 'Status changes',
     showAll: 'Show all {{count}}',
+    demotion: 'Back to {{status}}',
   },
   notes: 'Notes',
   events: {
@@ -60,6 +61,7 @@ export const reports = {
     minutes_other: '{{count}} minutes',
     minutesAndSeconds: '{{minutes}} min {{seconds}} sec',
     statusChange: '{{card}} is now {{status}}',
+    demotion: '{{card}} moved back to {{status}}',
     previousStatus: 'Previously {{status}}',
     setByHand: 'Set by hand',
     editHint: 'Edit or delete',

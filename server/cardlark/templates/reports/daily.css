@@ -24,7 +24,8 @@ small { font-size: 13px; font-weight: normal; color: #5b6679; }
 .incorrect b { background: #fce6ec; color: #a31f45; }
 .reinforcementEvent b { background: #fff1cf; color: #7a4b00; }
 .abcEvent b { background: #fdebe3; color: #a93714; }
-.statusChange b { background: #efe8fb; color: #6b42b8; }
+.promotion b { background: #efe8fb; color: #6b42b8; }
+.mastery b { background: #14693f; color: #ffffff; }
 .mark + td { line-height: 19px; }
 .session { font-weight: bold; }
 .session b { background: #12203a; color: #ffffff; }
@@ -32,7 +33,8 @@ small { font-size: 13px; font-weight: normal; color: #5b6679; }
 @media (max-width: 480px) {
   .header, .tile { padding: 16px; }
   .total { display: inline-block; width: 49%; padding: 4px 0; }
-  .rows .score { width: 80px; }
+  .rows .score { width: 68px; }
+  .rows .score + .score { width: 92px; }
   .score small { display: block; width: auto; }
   .time { width: 76px; font-size: 12px; }
 }

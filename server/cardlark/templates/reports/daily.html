@@ -1,7 +1,8 @@
 {#- Gmail clips a message at about 100 KB, so the repeated rows use short classes, not inline styles. -#}
 {%- set marks = {
   "correct": "✓", "incorrect": "✕", "no_response": "–",
-  "reinforcementEvent": "+", "abcEvent": "!", "statusChange": "★", "session": "›",
+  "reinforcementEvent": "+", "abcEvent": "!", "session": "›",
+  "promotion": "↑", "mastery": "★", "demotion": "↓",
 } -%}
 
 {%- macro render_total(value, label) -%}
@@ -21,7 +22,7 @@
 {%- macro render_lines(lines) -%}
 <table role="presentation" class="rows">
 {%- for line in lines %}
-<tr class="{{ line.style }}"><td class="time">{{ line.time }}{% if shows_utc_offsets %}<br>{{ line.utc_offset }}{% endif %}</td><td class="mark"><b>{{ marks[line.style] }}</b></td><td>{{ line.title }}<br><small>{{ line.detail }}</small></td></tr>
+<tr class="{{ line.mark }}"><td class="time">{{ line.time }}{% if shows_utc_offsets %}<br>{{ line.utc_offset }}{% endif %}</td><td class="mark"><b>{{ marks[line.mark] }}</b></td><td>{{ line.title }}<br><small>{{ line.detail }}</small></td></tr>
 {%- endfor %}
 </table>
 {%- endmacro -%}
