@@ -24,7 +24,7 @@ test.beforeEach(async ({page, email}) => {
 });
 
 test('shows the counts of a tapped point', async ({page}) => {
-  await page.getByRole('img', {name: 'Percent correct: 1 point'}).click();
+  await page.getByRole('img', {name: 'Percent independent: 1 point'}).click();
   await expect(page.getByText('50% · 1 of 2')).toBeVisible();
 });
 
@@ -64,9 +64,9 @@ test('draws a phase line with its label', async ({page}) => {
   await page.getByRole('button', {name: 'Phase lines'}).click();
   await page.getByRole('textbox', {name: 'What changed'}).fill('<b>New</b>');
   await page.getByRole('button', {name: 'Add line'}).click();
-  await expect(page.getByRole('img', {name: 'Percent correct'})).toContainText(
-    '<b>New</b>',
-  );
+  await expect(
+    page.getByRole('img', {name: 'Percent independent'}),
+  ).toContainText('<b>New</b>');
 });
 
 test('shares a progress report offline', async ({page}) => {

@@ -57,7 +57,8 @@ test('a month has the same numbers everywhere', async ({page, email}) => {
     await page.getByRole('button', {name: 'earlier days'}).click();
     await expect(getTableValues(page)).toHaveText(
       days.map(
-        day => `${day.correctPercent}% · ${day.correct} of ${day.scored}`,
+        day =>
+          `${day.independentPercent}% · ${day.independent} of ${day.scored}`,
       ),
     );
   });

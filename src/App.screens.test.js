@@ -116,7 +116,7 @@ it('draws the chart once it has a width', async () => {
   await pressControl(...OPEN_CHILD);
   await pressControl(...tab('Graphs'));
   const chart = await screen.findByRole('img', {
-    name: /^Percent correct: 1 point/,
+    name: /^Percent independent: 1 point/,
   });
   fireEvent(chart, 'layout', {nativeEvent: {layout: {width: 600}}});
   fireEvent(chart, 'responderRelease', {nativeEvent: {locationX: 0}});

@@ -1,4 +1,9 @@
-const {getSavedGraphs, getTableValues, openGraphs} = require('../steps/graphs');
+const {
+  chooseOption,
+  getSavedGraphs,
+  getTableValues,
+  openGraphs,
+} = require('../steps/graphs');
 const {
   addSessionRecords,
   createProgramRecords,
@@ -23,6 +28,7 @@ test('acceptance check 11: graph', async ({page, email}) => {
   await openSeededProgram(page, email, records);
   await openGraphs(page);
 
+  await chooseOption(page, 'Measure', 'Percent correct');
   await page.getByRole('radio', {name: '7 days'}).click();
   await page.getByRole('radio', {name: 'Line graph'}).click();
   await page.getByRole('button', {name: 'Save graph'}).click();

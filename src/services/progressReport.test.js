@@ -61,6 +61,17 @@ describe('computeProgressReport', () => {
     });
   });
 
+  it('includes maintenance checks in the current level', () => {
+    const aggregates = [
+      createAggregate('2027-01-05', ['correct']),
+      createAggregate('2027-01-09', ['incorrect'], 'maintenance'),
+    ];
+    expect(createReport({aggregates}).skills[0].currentCounts).toMatchObject({
+      trialCount: 2,
+      correctCount: 1,
+    });
+  });
+
   it('leaves out a skill without trials in the range', () => {
     expect(
       createReport({aggregates: [createAggregate('2026-12-01', ['correct'])]})

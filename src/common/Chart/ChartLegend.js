@@ -2,13 +2,22 @@ import {View} from 'react-native';
 
 import {Text} from '~/common/Text/Text';
 import {t} from '~/localization';
+import {formatLocalDate} from '~/localization/formatDate';
 import {tones} from '~/theme';
 
-import {formatGoal} from './formatGraph';
+import {formatGoal, listMarkerKeyEntries} from './formatGraph';
 import {listSeries} from './seriesShapes';
 import {styles} from './styles';
 
-/** Names the goal line, or the color of each prompt level. */
+const MarkerSymbol = ({type}) => (
+  <View style={[styles.markerSymbol, type === 'event' && styles.dottedSymbol]}>
+    <View style={styles.markerSegment} />
+    <View style={styles.markerSegment} />
+    <View style={styles.markerSegment} />
+  </View>
+);
+
+/** Names the goal line or the color of each prompt level, then the phase and event lines. */
 export const ChartLegend = ({graph}) => (
   <View style={styles.legend}>
     {graph.goal && (
@@ -32,5 +41,13 @@ export const ChartLegend = ({graph}) => (
           </Text>
         </View>
       ))}
+    {listMarkerKeyEntries(graph, formatLocalDate).map(({type, text}) => (
+      <View key={`${type}/${text}`} style={styles.legendItem}>
+        <MarkerSymbol type={type} />
+        <Text variant="small" style={styles.legendLabel}>
+          {text}
+        </Text>
+      </View>
+    ))}
   </View>
 );

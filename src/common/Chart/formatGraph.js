@@ -1,4 +1,5 @@
 import {format} from 'date-fns/format';
+import groupBy from 'lodash/groupBy';
 
 import {formatShare} from '~/localization/formatNumber';
 import {PROMPTS} from '~/services/constants';
@@ -31,7 +32,7 @@ export const formatPercentOf = (count, total) =>
 export const formatPointDate = ({localDate}) =>
   `${format(parseLocalDate(localDate), 'EEEE')}, ${formatLocalDate(localDate)}`;
 
-export const formatPointValue = ({values, total}, metric) => {
+const formatPooledValue = ({values, total}, metric) => {
   if (metric === 'prompt_levels') {
     return PROMPTS.map((prompt, index) => ({
       prompt: t(`teaching.prompts.${prompt}`),
@@ -45,6 +46,23 @@ export const formatPointValue = ({values, total}, metric) => {
   return total
     ? formatPercentOf(count, total)
     : t(`graphs.counts.${metric}`, {count});
+};
+
+const formatBaselinePart = (counts, metric) =>
+  t('graphs.baselinePart', {
+    count:
+      metric === 'percent_independent'
+        ? counts.independentCorrectCount
+        : counts.correctCount,
+    total: counts.trialCount,
+  });
+
+/** Returns the counts of `point`. On a mixed day, a last line gives the baseline part. */
+export const formatPointValue = (point, metric) => {
+  const value = formatPooledValue(point, metric);
+  return point.baselineCounts
+    ? `${value}\n${formatBaselinePart(point.baselineCounts, metric)}`
+    : value;
 };
 
 export const formatRecordName = (record, name) =>
@@ -66,10 +84,19 @@ export const formatGraphTarget = ({targetType, targetId}, {skills, cards}) => {
     : t('graphs.unknownTarget');
 };
 
-export const formatGoal = ({goal, metric}) =>
-  t(
-    goal.requireIndependent && metric === 'percent_correct'
-      ? 'graphs.independentGoal'
-      : 'graphs.goal',
-    goal,
-  );
+export const formatGoal = ({goal}) => t('graphs.goal', goal);
+
+export const formatMarkerLabel = marker =>
+  marker.label ?? t(`graphs.phases.${marker.phase}`);
+
+/** Returns the key to the markers of `graph`: one {type, text} per type and label, with all of its dates. */
+export const listMarkerKeyEntries = ({markers}, formatDate) =>
+  Object.values(
+    groupBy(markers, marker => `${marker.type}/${formatMarkerLabel(marker)}`),
+  ).map(group => ({
+    type: group[0].type,
+    text: t('graphs.markerKey', {
+      label: formatMarkerLabel(group[0]),
+      dates: group.map(({date}) => formatDate(date)).join(' · '),
+    }),
+  }));

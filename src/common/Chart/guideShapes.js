@@ -2,11 +2,12 @@ import {format} from 'date-fns/format';
 import range from 'lodash/range';
 import truncate from 'lodash/truncate';
 
-import {t} from '~/localization';
 import {formatPercent} from '~/localization/formatNumber';
 import {shiftLocalDate} from '~/services/dateRange';
 import {colors, tones} from '~/theme';
 import {parseLocalDate} from '~/utils/dates';
+
+import {formatMarkerLabel} from './formatGraph';
 
 const FONT_SIZE = 12;
 /** An upper estimate of one character's width, since SVG text cannot be measured before it is drawn. */
@@ -71,10 +72,7 @@ const createGoalLine = ({goal}, {plot, getY}) =>
       ]
     : [];
 
-const getMarkerLabel = marker =>
-  marker.label ?? t(`teaching.sessionTypes.${marker.sessionType}`);
-
-/** A marker's line stands just before its day. Its label is cut to end before the next marker. */
+/** A marker's line stands just before its day. Its label is cut to end before the next marker; the key has it in full. */
 const createMarkers = ({markers}, {plot, dayWidth, getX}) => {
   const getMarkerX = marker =>
     marker.isLabelOnly ? plot.left : getX(marker.date) - dayWidth / 2;
@@ -95,7 +93,7 @@ const createMarkers = ({markers}, {plot, dayWidth, getX}) => {
       ...(marker.type === 'event' && {strokeDasharray: '3 4'}),
     };
     const label = createText(
-      truncate(getMarkerLabel(marker), {length, omission: '…'}),
+      truncate(formatMarkerLabel(marker), {length, omission: '…'}),
       x + LABEL_GAP,
       plot.top - 12,
       {fill: colors.textPrimary},

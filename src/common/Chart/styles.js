@@ -31,8 +31,16 @@ export const styles = StyleSheet.create({
     columnGap: spacing.lg,
     rowGap: spacing.xs,
   },
-  legendItem: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+  legendItem: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
   legendLabel: {marginLeft: 2, flexShrink: 1},
   goalDash: {width: 7, height: 2, backgroundColor: tones.green.fill},
+  markerSymbol: {width: 2, height: 14},
+  dottedSymbol: {gap: 2},
+  markerSegment: {flex: 1, backgroundColor: colors.textSecondary},
   swatch: {width: 12, height: 12, borderRadius: 3},
 });

@@ -60,6 +60,16 @@ export const progressReportStyle = html`<style>
   .note {
     color: ${colors.textSecondary};
   }
+  .marker {
+    display: inline-block;
+    margin: 2px 16px 2px 0;
+    padding-left: 6px;
+    border-left: 2px solid ${colors.textSecondary};
+    color: ${colors.textSecondary};
+  }
+  .marker.event {
+    border-left-style: dotted;
+  }
   .mastered {
     color: ${tones.green.text};
   }

@@ -4,9 +4,9 @@ import {
   formatGoal,
   formatPercentOf,
   formatRecordName,
+  listMarkerKeyEntries,
 } from '~/common/Chart/formatGraph';
 import {t} from '~/localization';
-import {formatLocalDate} from '~/localization/formatDate';
 import {formatNumber} from '~/localization/formatNumber';
 import {getCreditedCount} from '~/services/mastery';
 import {getCardLabel} from '~/services/program';
@@ -17,8 +17,9 @@ import {html} from '~/utils/html';
 import {progressReportStyle} from './progressReportStyle';
 import {renderChartSvg} from './renderChartSvg';
 
-const formatLongDate = localDate =>
-  format(parseLocalDate(localDate), 'MMMM d, yyyy');
+// A printed date always has its year, and no-break spaces keep it on one line.
+const formatPrintedDate = localDate =>
+  format(parseLocalDate(localDate), 'MMM\u00a0d,\u00a0yyyy');
 
 const formatScore = (count, {trialCount}) =>
   trialCount > 0
@@ -39,8 +40,13 @@ const renderMasteredCards = masteredCards =>
     ? html`<p class="note">${t('dataExport.pdf.noneMastered')}</p>`
     : html`<p>
         <b class="mastered">${t('dataExport.pdf.mastered')}</b>
-        ${masteredCards.map(({card, localDate}) => `${getCardLabel(card)} (${formatLocalDate(localDate)})`).join(', ')}
+        ${masteredCards.map(({card, localDate}) => `${getCardLabel(card)} (${formatPrintedDate(localDate)})`).join(', ')}
       </p>`;
+
+const renderMarkerKey = graph =>
+  listMarkerKeyEntries(graph, formatPrintedDate).map(
+    ({type, text}) => html`<p class="marker ${type}">${text}</p>`,
+  );
 
 const renderSkill = ({
   skill,
@@ -60,7 +66,8 @@ const renderSkill = ({
       ${formatGoal(graph)}
     </p>
     ${renderFigures({baseline: formatLevel(baselineCounts), currentLevel: formatLevel(currentCounts), trials: formatTrialTotal(totalCounts)})}
-    ${renderChartSvg(graph)} ${renderMasteredCards(masteredCards)}
+    ${renderChartSvg(graph)} ${renderMarkerKey(graph)}
+    ${renderMasteredCards(masteredCards)}
   </section>`;
 };
 
@@ -113,7 +120,7 @@ export const renderProgressReport = ({
           <p class="brand">${t('common.appName')}</p>
           <h1>${title}</h1>
           <p class="note">
-            ${t('graphs.customRange', {startDate: formatLongDate(dateRange.startDate), endDate: formatLongDate(dateRange.endDate)})}
+            ${t('graphs.customRange', {startDate: formatPrintedDate(dateRange.startDate), endDate: formatPrintedDate(dateRange.endDate)})}
           </p>
           ${renderFigures({
             trials: formatTrialTotal(totalCounts),

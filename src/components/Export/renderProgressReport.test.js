@@ -48,7 +48,23 @@ describe('renderProgressReport', () => {
   it('escapes markup in every text that users type', () => {
     const html = renderWithText('<img src=x>');
     expect(html).not.toContain('<img');
-    expect(html.match(/&lt;img src=x&gt;/g)).toHaveLength(9);
+    expect(html.match(/&lt;img src=x&gt;/g)).toHaveLength(10);
+  });
+
+  it('lists a line under the chart, with its date', () => {
+    expect(renderWithText('Sick')).toContain(
+      '>Sick: Jan\u00a02,\u00a02027</p>',
+    );
+  });
+
+  it('prints a mastery date with its year and no-break spaces', () => {
+    expect(renderWithText('Cow')).toContain('Cow (Jan\u00a010,\u00a02027)');
+  });
+
+  it('says that the mastered count covers only the range', () => {
+    expect(renderWithText('Cow')).toContain(
+      '<b>1</b> Cards mastered in these dates',
+    );
   });
 
   it('keeps accents and other scripts', () => {

@@ -27,7 +27,7 @@ const TITLE = t('childHome.tabs.Graphs');
 
 const GraphWorkspace = ({source}) => {
   const {isTablet, gutter} = useLayout();
-  const editor = useGraphEditor(source.child.id);
+  const editor = useGraphEditor(source.child);
   const scrollRef = useRef(null);
   const [isExporting, setIsExporting] = useState(false);
   const actionStyle = !isTablet && styles.action;

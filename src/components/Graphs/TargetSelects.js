@@ -3,7 +3,11 @@ import {useMemo} from 'react';
 import {formatRecordName} from '~/common/Chart/formatGraph';
 import {Select} from '~/common/Select/Select';
 import {t} from '~/localization';
-import {getTargetSkill, listBehaviors} from '~/services/graphs/graph';
+import {
+  getCriteriaMetric,
+  getTargetSkill,
+  listBehaviors,
+} from '~/services/graphs/graph';
 import {TRIAL_METRICS} from '~/services/graphs/graphPoints';
 import {getCardLabel} from '~/services/program';
 import {foldText} from '~/utils/text';
@@ -47,11 +51,11 @@ const listCardOptions = (skill, cards) => [
     })),
 ];
 
-const getMetricForTarget = ({targetType}, metric) => {
+const getMetricForTarget = ({targetType}, metric, criteria) => {
   if (targetType === 'behavior') {
     return 'behavior_frequency';
   }
-  return TRIAL_METRICS.includes(metric) ? metric : TRIAL_METRICS[0];
+  return TRIAL_METRICS.includes(metric) ? metric : getCriteriaMetric(criteria);
 };
 
 /** Chooses what to graph: a skill or behavior, then one of the skill's cards, then the metric. */
@@ -61,7 +65,10 @@ export const TargetSelects = ({config, source, onChange}) => {
 
   const changeTarget = key => {
     const {target} = targetOptions.find(option => option.value === key);
-    onChange({...target, metric: getMetricForTarget(target, config.metric)});
+    onChange({
+      ...target,
+      metric: getMetricForTarget(target, config.metric, source.child.criteria),
+    });
   };
 
   return (

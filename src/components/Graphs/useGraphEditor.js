@@ -5,23 +5,24 @@ import {useSelector} from 'react-redux';
 
 import {useCommand} from '~/hooks/useCommand';
 import {t} from '~/localization';
+import {getCriteriaMetric} from '~/services/graphs/graph';
 import {saveGraphConfig} from '~/store/graphs/graphsActions';
 import {selectGraphConfigs} from '~/store/graphs/graphsSelectors';
 import {showToast} from '~/utils/toast';
 
-const DEFAULT_CONFIG = {
+const createDefaultConfig = criteria => ({
   targetType: 'skill',
   targetId: null,
-  metric: 'percent_correct',
+  metric: getCriteriaMetric(criteria),
   range: '30d',
   chartType: 'line',
-};
+});
 
-/** Holds the graph on screen, and the saved graph that it was opened from. */
-export const useGraphEditor = childId => {
+/** Holds a child's graph on screen, and the saved graph that it was opened from. */
+export const useGraphEditor = ({id: childId, criteria}) => {
   const savedConfigs = useSelector(state => selectGraphConfigs(state, childId));
   const [storeConfig] = useCommand(saveGraphConfig);
-  const [config, setConfig] = useState(DEFAULT_CONFIG);
+  const [config, setConfig] = useState(() => createDefaultConfig(criteria));
   const [openedId, setOpenedId] = useState(null);
   const openedConfig = savedConfigs.find(({id}) => id === openedId);
 
@@ -45,7 +46,7 @@ export const useGraphEditor = childId => {
       openedConfig !== undefined && !isMatch(openedConfig, config),
     changeConfig: fields => setConfig({...config, ...fields}),
     openConfig: savedConfig => {
-      setConfig(pick(savedConfig, Object.keys(DEFAULT_CONFIG)));
+      setConfig(pick(savedConfig, Object.keys(config)));
       setOpenedId(savedConfig.id);
     },
     saveAsNew: () => saveConfig({childId}),

@@ -60,7 +60,13 @@ export const graphs = {
   chartLabel_one: '{{metric}}: 1 point. The Table view lists it.',
   chartLabel_other: '{{metric}}: {{count}} points. The Table view lists them.',
   goal: 'Mastery goal {{percent}}%',
-  independentGoal: 'Mastery goal {{percent}}% with no prompts',
+  phases: {
+    baseline: 'Baseline',
+    mixed: 'Baseline and Teaching',
+    teaching: 'Teaching',
+  },
+  markerKey: '{{label}}: {{dates}}',
+  baselinePart: 'includes baseline {{count, number}} of {{total, number}}',
   percentOf: '{{percent}} · {{count, number}} of {{total, number}}',
   promptCount: '{{prompt}} {{count, number}}',
   counts: {

@@ -39,9 +39,19 @@ export const listCardCounts = (aggregate, cardIds) =>
       .map(([, counts]) => ({sessionId, counts})),
   );
 
+const getDayPhase = (baselineEntries, entries) => {
+  if (baselineEntries.length === 0) {
+    return 'teaching';
+  }
+  return baselineEntries.length === entries.length ? 'baseline' : 'mixed';
+};
+
+const sumEntries = entries => sumTrialCounts(entries.map(({counts}) => counts));
+
 /**
  * Pools each day's trials of the Set `cardIds`. A day without such trials is left out.
- * `isBaseline` marks a day whose trials all belong to `baselineSessionIds`.
+ * `phase` is `baseline`, `mixed` or `teaching` when all, some or none of them belong to `baselineSessionIds`.
+ * `baselineCounts` is the baseline part of a mixed day, and otherwise null.
  */
 export const poolDailyCounts = (aggregates, cardIds, baselineSessionIds) =>
   aggregates.flatMap(aggregate => {
@@ -49,11 +59,14 @@ export const poolDailyCounts = (aggregates, cardIds, baselineSessionIds) =>
     if (entries.length === 0) {
       return [];
     }
+    const baselineEntries = entries.filter(({sessionId}) =>
+      baselineSessionIds.has(sessionId),
+    );
+    const phase = getDayPhase(baselineEntries, entries);
     return {
       localDate: aggregate.localDate,
-      isBaseline: entries.every(({sessionId}) =>
-        baselineSessionIds.has(sessionId),
-      ),
-      ...sumTrialCounts(entries.map(({counts}) => counts)),
+      phase,
+      baselineCounts: phase === 'mixed' ? sumEntries(baselineEntries) : null,
+      ...sumEntries(entries),
     };
   });

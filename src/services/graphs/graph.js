@@ -7,8 +7,15 @@ import {foldText} from '~/utils/text';
 
 import {computeGraphPoints} from './graphPoints';
 
-const GOAL_METRICS = ['percent_correct', 'percent_independent'];
-const PERCENT_METRICS = [...GOAL_METRICS, 'prompt_levels'];
+const PERCENT_METRICS = [
+  'percent_correct',
+  'percent_independent',
+  'prompt_levels',
+];
+
+/** Returns the metric that the percentages of `criteria` refer to. */
+export const getCriteriaMetric = criteria =>
+  criteria.requireIndependent ? 'percent_independent' : 'percent_correct';
 
 /** Returns the skill that `config` graphs, or whose card it graphs, or null. */
 export const getTargetSkill = ({targetType, targetId}, {skills, cards}) => {
@@ -32,18 +39,17 @@ export const listBehaviors = aggregates =>
     foldText,
   );
 
-/** A phase starts wherever the points change between baseline and teaching. */
+const getPhase = point => point?.phase ?? 'teaching';
+
+/** A phase starts wherever `phase` changes between points. An initial baseline has a label but no line. */
 const listSessionPhases = points =>
   points
-    .filter(
-      (point, index) =>
-        Boolean(point.isBaseline) !== Boolean(points[index - 1]?.isBaseline),
-    )
+    .filter((point, index) => getPhase(point) !== getPhase(points[index - 1]))
     .map(point => ({
       date: point.localDate,
       type: 'phase',
-      sessionType: point.isBaseline ? 'baseline' : 'teaching',
-      isLabelOnly: point === points[0],
+      phase: point.phase,
+      isLabelOnly: point === points[0] && point.phase === 'baseline',
     }));
 
 /**
@@ -65,12 +71,10 @@ export const computeGraph = (config, dateRange, source) => {
     dateRange,
     points,
     isPercent: PERCENT_METRICS.includes(config.metric),
-    goal: GOAL_METRICS.includes(config.metric)
-      ? {
-          percent: criteria.masteredPct,
-          requireIndependent: criteria.requireIndependent,
-        }
-      : null,
+    goal:
+      config.metric === getCriteriaMetric(criteria)
+        ? {percent: criteria.masteredPct}
+        : null,
     markers: sortBy(
       [...listSessionPhases(points), ...shownAnnotations],
       'date',

@@ -201,9 +201,46 @@ describe('goal and phase lines', () => {
       }),
     ];
     expect(
-      createGraph(DAYS, {targetType: 'card', targetId: 'cow'}, {skills}).goal
-        .percent,
+      createGraph(
+        DAYS,
+        {targetType: 'card', targetId: 'cow', metric: 'percent_independent'},
+        {skills},
+      ).goal.percent,
     ).toBe(100);
+  });
+
+  it.each([
+    [true, 'percent_independent', {percent: 90}],
+    [true, 'percent_correct', null],
+    [false, 'percent_independent', null],
+    [false, 'percent_correct', {percent: 90}],
+  ])(
+    'with requireIndependent %s, the goal of %s is %j',
+    (requireIndependent, metric, expectedGoal) => {
+      const child = createChild({
+        criteria: {...DEFAULT_CRITERIA, requireIndependent},
+      });
+      expect(createGraph(DAYS, {metric}, {child}).goal).toEqual(expectedGoal);
+    },
+  );
+
+  it('marks a day that pools baseline and teaching', () => {
+    const mixedDay = createAggregate(4, {
+      sessions: [createSession({id: 'baseline', type: 'baseline'})],
+      trials: [
+        ...createTrials(5, {sessionId: 'baseline', result: 'incorrect'}),
+        ...createTrials(5),
+      ],
+    });
+    const {points, markers} = createGraph([mixedDay, ...DAYS]);
+    expect(points[0]).toMatchObject({
+      values: [{value: 50}],
+      baselineCounts: {correctCount: 0, trialCount: 5},
+    });
+    expect(markers).toMatchObject([
+      {date: '2027-01-04', phase: 'mixed', isLabelOnly: false},
+      {date: '2027-01-05', phase: 'teaching'},
+    ]);
   });
 
   it('breaks the line between baseline and teaching', () => {

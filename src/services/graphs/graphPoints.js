@@ -1,3 +1,4 @@
+import pick from 'lodash/pick';
 import sumBy from 'lodash/sumBy';
 import union from 'lodash/union';
 
@@ -17,6 +18,8 @@ export const TRIAL_METRICS = [
   'cumulative_mastered',
 ];
 
+const PHASE_FIELDS = ['phase', 'baselineCounts'];
+
 const createCountPoint = (localDate, count) => ({
   localDate,
   values: [{value: count, count}],
@@ -27,7 +30,7 @@ const createPercentPoints = (days, getCounts, totalField) =>
     .filter(day => day[totalField] > 0)
     .map(day => ({
       localDate: day.localDate,
-      isBaseline: day.isBaseline,
+      ...pick(day, PHASE_FIELDS),
       total: day[totalField],
       values: getCounts(day).map(count => ({
         value: (count * 100) / day[totalField],
@@ -68,7 +71,7 @@ const POINT_BUILDERS = {
   trial_count: ({days}) =>
     days.map(day => ({
       ...createCountPoint(day.localDate, day.trialCount + day.correctionCount),
-      isBaseline: day.isBaseline,
+      ...pick(day, PHASE_FIELDS),
     })),
   cumulative_mastered: createMasteredPoints,
 };
@@ -96,7 +99,7 @@ const isTargetCard = (card, {targetType, targetId}) =>
   targetId === (targetType === 'card' ? card.id : card.skillId);
 
 /**
- * Returns a graph's points, oldest first: {localDate, values: [{value, count}], total?, isBaseline?}.
+ * Returns a graph's points, oldest first: {localDate, values: [{value, count}], total?, phase?, baselineCounts?}.
  * `values` has one entry, or for `prompt_levels` one per prompt level. `total` is a percentage's denominator.
  * `cards` are the child's, archived ones included.
  */
