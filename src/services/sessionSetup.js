@@ -14,8 +14,12 @@ export const getDefaultCardIds = cards => {
     .map(card => card.id);
 };
 
+const hasPictures = ({skill, cards}) =>
+  skill.presentation !== 'instruction' && cards.some(card => card.imageKey);
+
 /**
- * Returns the last setup's `selection` as it applies to `program` now, or else the first skill with cards.
+ * Returns the last setup's `selection` as it applies to `program` now, or else one skill: the first with pictures,
+ * which needs no props, or the first with cards.
  * A selection maps each picked skill's id to its hand-picked card ids, or to null for the default cards.
  * A hand-picked card that was mastered after `savedAt` drops out.
  */
@@ -35,15 +39,17 @@ export const restoreSelection = (program, {selection = {}, savedAt} = {}) => {
   return Object.fromEntries(
     entries.length > 0
       ? entries
-      : skillsWithCards.slice(0, 1).map(({skill}) => [skill.id, null]),
+      : sortBy(skillsWithCards, entry => !hasPictures(entry))
+          .slice(0, 1)
+          .map(({skill}) => [skill.id, null]),
   );
 };
 
-/** Returns the selection of the cards in `maintenanceStates` that are due. */
+/** Returns the selection of the cards in `maintenanceStates` that are due or need review. */
 export const createDueSelection = maintenanceStates => {
   const selection = {};
   for (const {card, type} of maintenanceStates) {
-    if (type === 'due') {
+    if (type === 'due' || type === 'needs_review') {
       (selection[card.skillId] ??= []).push(card.id);
     }
   }

@@ -1,6 +1,7 @@
 import {createCard, createSkill} from '~testing/factories';
 
 import {
+  createDueSelection,
   getDefaultCardIds,
   listSetupSkills,
   restoreSelection,
@@ -67,4 +68,22 @@ it('lists only mastered cards for maintenance', () => {
   expect(listSetupSkills(PROGRAM, 'maintenance', {})).toMatchObject([
     {skill: {id: 'animals'}, cards: [{id: 'm2'}], selectedCards: []},
   ]);
+});
+
+it('preselects the first skill with pictures for a first session', () => {
+  const pictureEntry = {
+    skill: createSkill({id: 'clothes'}),
+    cards: [createCard({imageKey: 'library:sock_noto'})],
+  };
+  expect(restoreSelection([...PROGRAM, pictureEntry])).toEqual({clothes: null});
+});
+
+it('preselects cards that are due or need review for maintenance', () => {
+  const states = ['due', 'scheduled', 'needs_review', 'complete'].map(type => ({
+    type,
+    card: createCard({id: type, skillId: 'animals'}),
+  }));
+  expect(createDueSelection(states)).toEqual({
+    animals: ['due', 'needs_review'],
+  });
 });

@@ -43,10 +43,20 @@ const Actions = ({onOpenGuide, onRecordBehavior}) => {
   );
 };
 
+/** Returns the last defined `typeParam`, because navigating to a tab without params clears them. */
+const useSessionType = typeParam => {
+  const [lastType, setLastType] = useState('teaching');
+  if (typeParam && typeParam !== lastType) {
+    setLastType(typeParam);
+  }
+  return typeParam ?? lastType;
+};
+
 /** The Session tab. Its param `sessionType` is teaching, baseline or maintenance. */
 export const SessionSetup = ({navigation, route}) => {
   const child = useChild();
   const program = useProgram();
+  const sessionType = useSessionType(route.params?.sessionType);
   const [runRecordBehavior] = useCommand(recordAbcEvent);
   const [overlay, setOverlay] = useState(null);
   const closeOverlay = () => setOverlay(null);
@@ -71,8 +81,8 @@ export const SessionSetup = ({navigation, route}) => {
       {program.some(({cards}) => cards.length > 0) ? (
         <SetupForm
           program={program}
-          sessionType={route.params?.sessionType ?? 'teaching'}
-          onChangeType={sessionType => navigation.setParams({sessionType})}
+          sessionType={sessionType}
+          onChangeType={type => navigation.setParams({sessionType: type})}
         />
       ) : (
         <EmptyState

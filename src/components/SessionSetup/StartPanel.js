@@ -23,11 +23,19 @@ import {selectValue} from '~/store/values/valuesSlice';
 import {styles} from './styles';
 import {TrialGuide} from './TrialGuide';
 
-const getSelectionProblem = cardCount => {
+const getSelectionProblem = (cardCount, {skills, isNothingDue}) => {
   if (cardCount > MAX_SESSION_CARD_COUNT) {
     return t('sessionSetup.tooManyCards', {max: MAX_SESSION_CARD_COUNT});
   }
-  return cardCount === 0 ? t('sessionSetup.nothingSelected') : null;
+  if (cardCount > 0) {
+    return null;
+  }
+  if (skills.length === 0) {
+    return t('sessionSetup.nothingToSelect');
+  }
+  return t(
+    isNothingDue ? 'sessionSetup.nothingDue' : 'sessionSetup.nothingSelected',
+  );
 };
 
 const formatPlan = ({child, sessionType, skills, cardCount}) => {
@@ -62,7 +70,7 @@ export const StartPanel = ({sessionType, setup}) => {
   const cardIds = skills.flatMap(({selectedCards}) =>
     selectedCards.map(card => card.id),
   );
-  const problem = getSelectionProblem(cardIds.length);
+  const problem = getSelectionProblem(cardIds.length, setup);
 
   const beginSession = async () => {
     const {isSuccess, result} = await runStart({

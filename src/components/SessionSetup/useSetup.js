@@ -1,3 +1,4 @@
+import isEmpty from 'lodash/isEmpty';
 import keyBy from 'lodash/keyBy';
 import omit from 'lodash/omit';
 import {useMemo, useState} from 'react';
@@ -42,8 +43,9 @@ export const useSetup = (program, sessionType) => {
   });
 
   const isMaintenance = sessionType === 'maintenance';
+  const dueSelection = createDueSelection(maintenanceStates);
   const selection = isMaintenance
-    ? (checkSelection ?? createDueSelection(maintenanceStates))
+    ? (checkSelection ?? dueSelection)
     : (teachingSelection ?? restoreSelection(program, lastSetup ?? {}));
   const setSelection = isMaintenance ? setCheckSelection : setTeachingSelection;
 
@@ -55,6 +57,8 @@ export const useSetup = (program, sessionType) => {
       ? keyBy(maintenanceStates, 'card.id')
       : {},
     dueCount: maintenanceStates.filter(({type}) => type === 'due').length,
+    isNothingDue:
+      isMaintenance && maintenanceStates.length > 0 && isEmpty(dueSelection),
     toggleSkill: skillId =>
       setSelection(
         skillId in selection

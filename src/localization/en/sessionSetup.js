@@ -34,6 +34,8 @@ export const sessionSetup = {
   plan: '{{cards}} · about {{trials}} for every card to count',
   planWithoutMastery: '{{cards}} selected',
   nothingSelected: 'Choose at least one card.',
+  nothingToSelect: 'No mastered cards to check yet.',
+  nothingDue: 'Nothing is due. Choose cards to check them anyway.',
   tooManyCards: 'A session holds up to {{max, number}} cards.',
   emptyTitle: 'No cards to teach yet',
   emptyMessage: 'Add a skill to {{name}}’s program, then come back to start.',
@@ -47,7 +49,8 @@ export const sessionSetup = {
     steps: {
       ask: {
         title: 'Show the card and ask',
-        message: 'Say the instruction once, then wait about 5 seconds.',
+        message:
+          'Say the instruction once, then wait about 5 seconds. Words in (parentheses) are things to do, not to say.',
       },
       prompt: {
         title: 'Help if needed',
