@@ -1,33 +1,13 @@
 import chunk from 'lodash/chunk';
-import maxBy from 'lodash/maxBy';
 import {Pressable, View} from 'react-native';
 
 import {t} from '~/localization';
 
 import {Face} from './Face';
+import {getGrid} from './getGrid';
 import {styles} from './styles';
 
-const MAX_TILE_SIZE = 380;
 const FACE_FILL_RATIO = 0.84;
-
-/** Returns the arrangement with the largest tiles: one row, or two rows of two. */
-const getGrid = (stimulus, {width, height}) => {
-  const optionCount = stimulus.options.length;
-  const gap = Math.min(width, height) * 0.04;
-  const fitTiles = (length, count) => (length - gap * (count + 1)) / count;
-  const grids = (optionCount === 4 ? [4, 2] : [optionCount]).map(
-    columnCount => {
-      const rowCount = optionCount / columnCount + (stimulus.sample ? 1 : 0);
-      const tileSize = Math.min(
-        MAX_TILE_SIZE,
-        fitTiles(width, columnCount),
-        fitTiles(height, rowCount),
-      );
-      return {columnCount, gap, tileSize};
-    },
-  );
-  return maxBy(grids, 'tileSize');
-};
 
 /** The options of a choice card, or a match card's sample above them. All share the target's colors. */
 export const OptionGrid = ({stimulus, size, isDisabled, onSelect}) => {

@@ -23,7 +23,7 @@ export const styles = StyleSheet.create({
   centered: {textAlign: 'center'},
   rule: {width: 48, height: 2, opacity: 0.2},
   grid: {alignItems: 'center'},
-  row: {flexDirection: 'row'},
+  row: {flexDirection: 'row', justifyContent: 'center'},
   tile: {...centerContent, boxShadow: '0 1px 2px rgba(18, 32, 58, 0.1)'},
   pressedTile: {opacity: 0.7},
   sampleTile: {borderWidth: 2, borderColor: colors.textPrimary},
