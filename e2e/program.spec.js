@@ -109,7 +109,9 @@ test('Needs attention gives the evidence for a stalled card', async ({
   await openSeededProgram(page, email, records);
 
   await expect(
-    page.getByText('No gain in the last 5 sessions: 25%, 25%, 25%, 25%, 25%.'),
+    page.getByText(
+      'Of the last 5 sessions, the latest is no better than the first: 25%, 25%, 25%, 25%, 25%.',
+    ),
   ).toBeVisible();
 });
 

@@ -5,15 +5,18 @@ import {PROGRAM_ROUTES} from '~/navigation/routes';
 
 import {useLayout} from './useLayout';
 
-/** Returns `openSkill(skillId)` for screens of the Program tab. It uses the side pane where there is one. */
+/**
+ * Returns `openSkill(skillId, cardId?)` for screens of the Program tab. It uses the side pane where there is one,
+ * and opens the menu of `cardId`.
+ */
 export const useOpenSkill = () => {
   const navigation = useNavigation();
   const {hasTwoPanes} = useLayout();
   return useCallback(
-    skillId =>
+    (skillId, cardId) =>
       hasTwoPanes
-        ? navigation.popTo(PROGRAM_ROUTES.skills, {skillId})
-        : navigation.navigate(PROGRAM_ROUTES.skillDetail, {skillId}),
+        ? navigation.popTo(PROGRAM_ROUTES.skills, {skillId, cardId})
+        : navigation.navigate(PROGRAM_ROUTES.skillDetail, {skillId, cardId}),
     [hasTwoPanes, navigation],
   );
 };

@@ -1,3 +1,5 @@
+import uniqBy from 'lodash/uniqBy';
+
 import {normalizeText} from '~/utils/text';
 
 import {findLibraryImageKeys} from './library';
@@ -8,18 +10,42 @@ export const LINE_TYPES = ['answer', 'displayText', 'instruction'];
 const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/;
 const LIST_MARKER = /^\s*(?:[•◦▪]\s*|(?:[-*–]|\d+[.)])\s+)/;
 const COLUMN_SEPARATOR = /[\t|]/;
-const BLANK = /_{2,}/g;
+const BLANK = /(\b(?:the|an?)\s+)?_{2,}/gi;
+const LEADING_ARTICLE = /^(?:the|an?) /i;
+const SENTENCE_CASE = /^\p{Lu}\p{Ll}\P{Lu}*$/u;
 const MAX_PICTURE_COUNT = 3;
 
-/** Returns {lineNumber, text} for each line of `listText` that has content, without its bullet or number. */
-export const splitListLines = listText =>
-  listText
-    .split(LINE_BREAK)
-    .map((line, index) => ({
-      lineNumber: index + 1,
-      text: line.replace(LIST_MARKER, ''),
-    }))
-    .filter(({text}) => normalizeText(text) !== '');
+/** Case matters only in text that the child reads, where "A" and "a" are two cards. */
+const getLineKey = (text, lineType) =>
+  lineType === 'displayText'
+    ? normalizeText(text)
+    : normalizeText(text).toLowerCase();
+
+/** Returns {lineNumber, text} for each distinct line of `listText` that has content, without its bullet or number. */
+export const splitListLines = (listText, lineType) =>
+  uniqBy(
+    listText
+      .split(LINE_BREAK)
+      .map((line, index) => ({
+        lineNumber: index + 1,
+        text: line.replace(LIST_MARKER, ''),
+      }))
+      .filter(({text}) => normalizeText(text) !== ''),
+    ({text}) => getLineKey(text, lineType),
+  );
+
+/** Returns `answer` as it reads after an article: "The big dish" gives "big dish". "TV" and "Eiffel Tower" keep their case. */
+const toNounPhrase = answer => {
+  const phrase = answer.replace(LEADING_ARTICLE, '');
+  return SENTENCE_CASE.test(phrase) ? phrase.toLowerCase() : phrase;
+};
+
+const fillBlanks = (instruction, text, lineType) =>
+  instruction.replace(
+    BLANK,
+    (_blank, article = '') =>
+      article + (article && lineType === 'answer' ? toNounPhrase(text) : text),
+  );
 
 const createInstructionCard = line => {
   const [instruction, ...answerParts] = line.trim().split(COLUMN_SEPARATOR);
@@ -44,7 +70,7 @@ export const createCardFromLine = (
   const imageKeys =
     lineType === 'answer' && hasPictures ? findLibraryImageKeys(text) : [];
   return {
-    sdText: normalizeText(instruction.replace(BLANK, () => text)),
+    sdText: normalizeText(fillBlanks(instruction, text, lineType)),
     targetResponse: text,
     displayText: lineType === 'displayText' ? text : null,
     imageKey: imageKeys[0] ?? null,

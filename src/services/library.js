@@ -5,11 +5,23 @@ import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 
 import {createLibraryImageKey} from './imageKeys';
+import {getCardLabel, hasFace} from './program';
 import {createSearch, createSearchKey} from './search';
 
 // The library's JSON files are large, so each is required on first use and not at launch.
 
 export const LIBRARY_LEVELS = [1, 2, 3];
+
+/** The library's word for each search key that it does not use. */
+const SEARCH_ALIASES = new Map([
+  ['abc', 'letter'],
+  ['alphabet', 'letter'],
+  ['colour', 'color'],
+  ['emotion', 'feeling'],
+  ['potty', 'toilet'],
+  ['t-shirt', 'shirt'],
+  ['tshirt', 'shirt'],
+]);
 
 /** Returns the fields of a card record that `libraryCard` defines. */
 const toCardContent = libraryCard => ({
@@ -60,10 +72,10 @@ const getCardSearch = once(() =>
         domain: skill.domain,
         sdText: card.sdText,
         targetResponse: card.targetResponse,
-        displayText: card.displayText,
+        label: hasFace(card) ? getCardLabel(card) : null,
       })),
     ),
-    {skillName: 4, domain: 2, targetResponse: 2, displayText: 1, sdText: 1},
+    {skillName: 4, label: 3, domain: 2, targetResponse: 1, sdText: 1},
   ),
 );
 
@@ -77,16 +89,22 @@ const listAllSkills = once(() =>
   ]).map(skill => ({skill, matchingCards: skill.cards})),
 );
 
+const replaceAliases = query =>
+  query.replace(
+    /\S+/g,
+    word => SEARCH_ALIASES.get(createSearchKey(word)) ?? word,
+  );
+
 const findSkills = query => {
   if (query.trim() === '') {
     return listAllSkills();
   }
-  return Object.values(groupBy(getCardSearch()(query), 'skill.id')).map(
-    matches => ({
-      skill: matches[0].skill,
-      matchingCards: matches.map(({card}) => card),
-    }),
-  );
+  return Object.values(
+    groupBy(getCardSearch()(replaceAliases(query)), 'skill.id'),
+  ).map(matches => ({
+    skill: matches[0].skill,
+    matchingCards: matches.map(({card}) => card),
+  }));
 };
 
 /**

@@ -21,6 +21,23 @@ test('ranks a skill first for its exact name', () => {
   );
 });
 
+test('ranks a card’s label above a mention in other text', () => {
+  const [{matchingCards}] = searchLibrary({query: 'cows'});
+
+  expect(matchingCards[0].targetResponse).toBe('Cow');
+});
+
+test.each([
+  ['Potty', 'self-care-toilet'],
+  ['ABCs', 'letters-name-uppercase-a-m'],
+  ['colours', 'matching-colors'],
+  ['tshirt', 'listening-clothes'],
+])('finds a skill for the alias %s', (query, expectedId) => {
+  expect(searchLibrary({query}).map(({skill}) => skill.id)).toContain(
+    expectedId,
+  );
+});
+
 test('keeps only skills of the chosen domain and level', () => {
   const results = searchLibrary({domain: 'Naming', level: 1});
 

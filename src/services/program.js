@@ -11,6 +11,9 @@ import {STATUSES} from './constants';
 export const getCardLabel = card =>
   card.displayText ?? card.targetResponse ?? card.sdText;
 
+/** Tells whether `card` has something for the child to look at. */
+export const hasFace = card => Boolean(card.imageKey || card.displayText);
+
 export const getCardImageKeys = card =>
   card.imageKey ? [card.imageKey, ...card.extraImageKeys] : [];
 

@@ -6,12 +6,10 @@ import range from 'lodash/range';
 
 import {isSameText} from '~/utils/text';
 
-import {getCardImageKeys, getCardLabel} from './program';
+import {getCardImageKeys, getCardLabel, hasFace} from './program';
 import {drawIndex, shuffleValues} from './random';
 
 const MIN_OPTION_COUNT = 2;
-
-const hasFace = card => Boolean(card.imageKey || card.displayText);
 
 const haveSameText = (first, second, field) =>
   Boolean(first[field] && second[field]) &&

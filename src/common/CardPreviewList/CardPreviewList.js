@@ -2,8 +2,9 @@ import {StyleSheet, View} from 'react-native';
 
 import {CardThumbnail} from '~/common/Picture/CardThumbnail';
 import {Text} from '~/common/Text/Text';
-import {getCardLabel} from '~/services/program';
-import {colors, radii, spacing} from '~/theme';
+import {t} from '~/localization';
+import {getCardLabel, hasFace} from '~/services/program';
+import {colors, radii, spacing, tones} from '~/theme';
 
 const MAX_GRID_LABEL_LENGTH = 14;
 // One for a singular and one for a plural.
@@ -32,28 +33,37 @@ const CardCell = ({card}) => (
   </View>
 );
 
-const CardLine = ({card}) => (
+const CardLine = ({card, hasThumbnail, isFaceExpected}) => (
   <View role="listitem" style={styles.line}>
-    {Boolean(card.imageKey || card.displayText) && (
-      <CardThumbnail card={card} size={64} />
-    )}
+    {hasThumbnail && <CardThumbnail card={card} size={64} />}
     <View style={styles.lineText}>
       <Text variant="label">{card.sdText}</Text>
       {card.targetResponse && (
         <Text variant="caption">{card.targetResponse}</Text>
       )}
+      {isFaceExpected && !hasFace(card) && (
+        <Text variant="caption" color={tones.amber.text}>
+          {t('teaching.missingFace')}
+        </Text>
+      )}
     </View>
   </View>
 );
 
-/** Shows the content of `cards` that are not yet in a program. */
-export const CardPreviewList = ({cards}) => {
+/** Shows the content of `cards` that are not yet in a program. `isFaceExpected` flags those with nothing to look at. */
+export const CardPreviewList = ({cards, isFaceExpected = false}) => {
   const isGrid = isGridSufficient(cards);
+  const hasThumbnails = cards.some(hasFace);
   const Item = isGrid ? CardCell : CardLine;
   return (
     <View role="list" style={isGrid && styles.grid}>
       {cards.map((card, index) => (
-        <Item key={index} card={card} />
+        <Item
+          key={index}
+          card={card}
+          hasThumbnail={hasThumbnails}
+          isFaceExpected={isFaceExpected}
+        />
       ))}
     </View>
   );

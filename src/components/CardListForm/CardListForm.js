@@ -29,7 +29,7 @@ const LINE_TYPE_OPTIONS = LINE_TYPES.map(value => ({
   label: t(`cardListForm.lineTypes.${value}`),
 }));
 
-const Preview = ({control, schema}) => {
+const Preview = ({control, schema, isFaceExpected}) => {
   const values = useDeferredValue(useWatch({control}));
   const cards = useMemo(
     () => schema.safeParse(values).data?.cards,
@@ -41,7 +41,10 @@ const Preview = ({control, schema}) => {
   const hiddenCount = cards.length - MAX_PREVIEW_COUNT;
   return (
     <Tile title={t('cardListForm.preview', {count: cards.length})}>
-      <CardPreviewList cards={cards.slice(0, MAX_PREVIEW_COUNT)} />
+      <CardPreviewList
+        cards={cards.slice(0, MAX_PREVIEW_COUNT)}
+        isFaceExpected={isFaceExpected}
+      />
       {hiddenCount > 0 && (
         <Text variant="caption">
           {t('cardListForm.previewRemainder', {count: hiddenCount})}
@@ -94,6 +97,7 @@ export const CardListForm = ({route}) => {
           control={control}
           name="list"
           label={t('cardListForm.list')}
+          hint={t('cardListForm.listHint')}
           placeholder={t(`cardListForm.listPlaceholders.${lineType}`)}
           autoCapitalize="none"
           inputStyle={styles.listInput}
@@ -115,7 +119,11 @@ export const CardListForm = ({route}) => {
           />
         )}
       </Tile>
-      <Preview control={control} schema={schema} />
+      <Preview
+        control={control}
+        schema={schema}
+        isFaceExpected={skill.presentation !== 'instruction'}
+      />
     </FormScreen>
   );
 };

@@ -63,7 +63,7 @@ export const createCardListSchema = existingCardCount =>
       if (instructionError) {
         return rejectField('instruction', instructionError);
       }
-      const lines = splitListLines(values.list);
+      const lines = splitListLines(values.list, values.lineType);
       const countError = findLineCountError(lines.length, existingCardCount);
       if (countError) {
         return rejectField('list', countError);

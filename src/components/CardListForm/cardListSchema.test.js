@@ -28,6 +28,28 @@ test('puts each line into the blank of the instruction as plain text', () => {
   ).toMatchObject([{sdText: 'Touch the $& bill.'}]);
 });
 
+test.each([
+  ['Spoon', 'Touch the ___.', 'Touch the spoon.'],
+  ['the big dish', 'Touch the ___.', 'Touch the big dish.'],
+  ['TV', 'Touch the ___.', 'Touch the TV.'],
+  ['Rosa', 'Find ___.', 'Find Rosa.'],
+])('fits %s into %s', (list, instruction, sdText) => {
+  expect(parseCards({list, instruction})).toMatchObject([{sdText}]);
+});
+
+test('makes one card of answers that differ only in case', () => {
+  expect(parseCards({list: 'Spoon\n SPOON'})).toMatchObject([
+    {targetResponse: 'Spoon'},
+  ]);
+});
+
+test('keeps texts to show that differ only in case', () => {
+  expect(parseCards({list: 'A\na\nA', lineType: 'displayText'})).toMatchObject([
+    {displayText: 'A'},
+    {displayText: 'a'},
+  ]);
+});
+
 test('shows a text line on its card', () => {
   expect(parseCards({list: 'the', lineType: 'displayText'})).toMatchObject([
     {displayText: 'the', targetResponse: 'the'},

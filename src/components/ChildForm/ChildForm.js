@@ -44,7 +44,9 @@ const ChildEditor = ({child}) => {
       form={form}
       isBusy={pictureImport.isImporting}
       onSave={values => storeChild({id, ...getEditedFields(values)})}>
-      <Tile title={t('childForm.profile')}>
+      <Tile
+        title={t('childForm.profile')}
+        hint={child ? undefined : t('childForm.newChildHint')}>
         <TextField
           control={control}
           name="firstName"

@@ -59,12 +59,12 @@ export const NeedsAttention = ({program, aggregates}) => {
     [child, program, aggregates, today],
   );
 
-  const getPressHandler = ({type, skill}) => {
+  const getPressHandler = ({type, skill, card}) => {
     if (type === 'checks_due') {
       return () =>
         navigation.navigate(TABS.session, {sessionType: 'maintenance'});
     }
-    return skill && (() => openSkill(skill.id));
+    return skill && (() => openSkill(skill.id, card.id));
   };
 
   if (findings.length === 0) {

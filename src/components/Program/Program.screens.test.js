@@ -1,7 +1,7 @@
 import {fireEvent, render, screen} from '@testing-library/react-native';
 
 import App from '~/App';
-import {createCard} from '~testing/factories';
+import {createCard, createSession, createTrial} from '~testing/factories';
 import {pressButton, pressControl} from '~testing/renderSession';
 import {seedAccount} from '~testing/seedAccount';
 import {createSignedInPlatform, offlineNetwork} from '~testing/startApp';
@@ -96,7 +96,7 @@ it('applies a skill’s own criteria', async () => {
   await pressButton('Save');
 
   expect(
-    await screen.findByText('Mastered at 100% in 3 sessions in a row'),
+    await screen.findByText('Goal: mastered at 100% in 3 sessions in a row'),
   ).toBeOnTheScreen();
 });
 
@@ -124,4 +124,59 @@ it('shows the rest of a long skill on request', async () => {
   await pressButton('Show 2 more');
 
   expect(screen.getByText('Word 32')).toBeOnTheScreen();
+});
+
+it('keeps Reset to automatic in the menu of an automatic card', async () => {
+  await openCowMenu(PROGRAM);
+
+  expect(
+    screen.getByRole('button', {name: 'Reset to automatic'}),
+  ).toBeDisabled();
+});
+
+it('opens the menu of a card that needs review', async () => {
+  const session = createSession({childId: CHILD.id, type: 'maintenance'});
+  await openProgram({
+    ...PROGRAM,
+    card: [
+      {
+        ...CARD,
+        status: 'mastered',
+        statusChangedAt: '2020-06-01T09:00:00.000Z',
+      },
+    ],
+    session: [session],
+    trial: [
+      createTrial({
+        childId: CHILD.id,
+        sessionId: session.id,
+        cardId: CARD.id,
+        result: 'incorrect',
+      }),
+    ],
+  });
+
+  await pressButton(/^Cow \(Farm animals\) needs review/);
+  await pressButton('Reopen');
+  await pressButton('Reopen');
+
+  expect(await screen.findByText('Card reopened')).toBeOnTheScreen();
+  expect(screen.queryByText('Edit card')).toBeNull();
+});
+
+it.each([
+  [
+    'flags a card with nothing to show',
+    'No picture or text for the child to see',
+  ],
+  ['does not label an action as speech', 'Instruction: (Hand over a toy.)'],
+])('%s', async (_name, expectedText) => {
+  await openProgram({
+    ...PROGRAM,
+    card: [createSiblingCard({sdText: '(Hand over a toy.)'})],
+  });
+
+  await pressButton('Farm animals');
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });

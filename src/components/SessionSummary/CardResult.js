@@ -24,6 +24,11 @@ const OUTCOME_COLORS = {
 
 const formatOutcome = ({outcome, counts, criteria, progress}) =>
   t(`sessionSummary.outcomes.${outcome}`, {
+    context:
+      criteria.requireIndependent &&
+      counts.correctCount > counts.independentCorrectCount
+        ? 'prompted'
+        : undefined,
     progress: formatCardProgress(progress),
     trialCount: counts.trialCount,
     requiredCount: criteria.minTrialsPerSession,
@@ -80,7 +85,10 @@ export const CardResult = ({summary}) => {
           {formatOutcome(summary)}
         </Text>
         {outcome === 'needs_review' && card.status === 'mastered' && (
-          <ReopenButton card={card} />
+          <>
+            <Text variant="caption">{t('sessionSummary.reopenHint')}</Text>
+            <ReopenButton card={card} />
+          </>
         )}
       </View>
       {hasTrials && isTablet && (

@@ -55,3 +55,20 @@ it('offers to reopen a card that failed its maintenance check', async () => {
     {fromStatus: 'mastered', toStatus: 'in_training'},
   ]);
 });
+
+it('says that a prompted answer does not pass a maintenance check', async () => {
+  const program = createFarmProgram({
+    card: {status: 'mastered', statusChangedAt: '2020-06-01T09:00:00.000Z'},
+  });
+  await renderSession(program, () =>
+    pressControl('radio', 'Maintenance · 3 due'),
+  );
+  await pressControl('radio', 'Verbal');
+  await scoreTrial('Correct · Verbal');
+  await openSummary();
+  expect(
+    screen.getByText(
+      'Needs review: under 90%, because only independent answers count',
+    ),
+  ).toBeOnTheScreen();
+});

@@ -17,6 +17,7 @@ import {showToast} from '~/utils/toast';
 
 import {CardOrderControls} from './CardOrderControls';
 import {CardStatusControls} from './CardStatusControls';
+import {formatInstruction} from './formatInstruction';
 import {styles} from './styles';
 
 const CONFIRMED_COMMANDS = {delete: archiveCard, reopen: reopenCard};
@@ -77,7 +78,7 @@ const CardSummary = ({card, progressText, isReviewNeeded}) => (
   <View style={styles.menuRow}>
     <CardThumbnail card={card} size={72} />
     <View style={styles.fill}>
-      <Text>{t('skillDetail.instruction', {text: card.sdText})}</Text>
+      <Text>{formatInstruction(card.sdText)}</Text>
       <Text variant="caption">
         {isReviewNeeded ? t('skillDetail.menu.reviewHint') : progressText}
       </Text>

@@ -10,20 +10,19 @@ import {CardThumbnail} from '~/common/Picture/CardThumbnail';
 import {Text} from '~/common/Text/Text';
 import {Touchable} from '~/common/Touchable/Touchable';
 import {t} from '~/localization';
-import {getCardLabel} from '~/services/program';
+import {getCardLabel, hasFace} from '~/services/program';
 import {colors, tones} from '~/theme';
 
+import {formatInstruction} from './formatInstruction';
 import {styles} from './styles';
 
-/** Returns the instruction of a card that has nothing else to tell it from others, or null. */
-const formatInstruction = card =>
-  !card.imageKey && !card.displayText && card.targetResponse
-    ? t('skillDetail.instruction', {text: card.sdText})
-    : null;
-
 export const CardRow = memo(
-  ({card, progressText, isReviewNeeded, hasHandle, onOpen}) => {
-    const instruction = formatInstruction(card);
+  ({card, progressText, isReviewNeeded, isFaceMissing, hasHandle, onOpen}) => {
+    // Only the instruction tells a card without a face from others.
+    const instruction =
+      !hasFace(card) && card.targetResponse
+        ? formatInstruction(card.sdText)
+        : null;
     return (
       <View style={styles.row}>
         {hasHandle && (
@@ -54,6 +53,11 @@ export const CardRow = memo(
                 color={colors.textPrimary}
                 numberOfLines={2}>
                 {instruction}
+              </Text>
+            )}
+            {isFaceMissing && (
+              <Text variant="caption" color={tones.amber.text}>
+                {t('teaching.missingFace')}
               </Text>
             )}
             {progressText && <Text variant="caption">{progressText}</Text>}

@@ -20,6 +20,7 @@ const STATUS_OPTIONS = STATUSES.map(value => ({
   icon: STATUS_ICONS[value],
 }));
 
+/** The layout is the same for every status, so the second tap of a double tap hits the same control. */
 export const CardStatusControls = ({card, onReopen}) => {
   const [storeStatus] = useCommand(setCardStatus);
   const [resetStatus] = useCommand(resetCardStatus);
@@ -30,9 +31,7 @@ export const CardStatusControls = ({card, onReopen}) => {
     <View style={styles.menuSection}>
       <View>
         <Text variant="strong">{t('skillDetail.menu.status')}</Text>
-        <Text variant="caption">
-          {t(`skillDetail.menu.statusHints.${card.statusSetBy}`)}
-        </Text>
+        <Text variant="caption">{t('skillDetail.menu.statusHint')}</Text>
       </View>
       <ChipGroup
         label={t('skillDetail.menu.status')}
@@ -40,26 +39,23 @@ export const CardStatusControls = ({card, onReopen}) => {
         value={card.status}
         onChange={status => storeStatus({cardId: card.id, status})}
       />
-      {(isManual || canReopen) && (
-        <View style={styles.buttons}>
-          {isManual && (
-            <Button
-              icon={RefreshCw}
-              label={t('skillDetail.menu.reset')}
-              style={styles.growing}
-              onPress={() => resetStatus(card.id)}
-            />
-          )}
-          {canReopen && (
-            <Button
-              icon={RotateCcw}
-              label={t('skillDetail.menu.reopen')}
-              style={styles.growing}
-              onPress={onReopen}
-            />
-          )}
-        </View>
-      )}
+      <View style={styles.buttons}>
+        <Button
+          icon={RefreshCw}
+          label={t('skillDetail.menu.reset')}
+          disabled={!isManual}
+          style={styles.growing}
+          onPress={() => resetStatus(card.id)}
+        />
+        <Button
+          icon={RotateCcw}
+          label={t('skillDetail.menu.reopen')}
+          disabled={!canReopen}
+          style={styles.growing}
+          onPress={onReopen}
+        />
+      </View>
+      <Text variant="caption">{t('skillDetail.menu.reopenHint')}</Text>
     </View>
   );
 };

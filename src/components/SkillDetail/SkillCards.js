@@ -1,3 +1,4 @@
+import {useNavigation, useRoute} from '@react-navigation/native';
 import {useState} from 'react';
 import {View} from 'react-native';
 
@@ -5,6 +6,7 @@ import {ChipGroup} from '~/common/Chip/ChipGroup';
 import {CardFan} from '~/common/EmptyState/CardFan';
 import {EmptyState} from '~/common/EmptyState/EmptyState';
 import {TeachingNotes} from '~/common/TeachingNotes/TeachingNotes';
+import {useLayout} from '~/hooks/useLayout';
 import {t} from '~/localization';
 import {STATUSES} from '~/services/constants';
 import {countCardsByStatus} from '~/services/program';
@@ -34,17 +36,28 @@ const listFilterOptions = cards => {
   ];
 };
 
-/** A skill's status filter, its cards with their menu, and the buttons that add cards. */
+/** A skill's status filter, its cards with their menu, and the buttons that add cards. The param `cardId` opens a menu. */
 export const SkillCards = ({skill, cards, isAddPrimary = false}) => {
+  const navigation = useNavigation();
+  const {params} = useRoute();
+  const {isTablet} = useLayout();
   const items = useCardItems(skill, cards);
   const [chosenStatus, setChosenStatus] = useState(null);
-  const [menuCardId, setMenuCardId] = useState(null);
+  const [pressedCardId, setPressedCardId] = useState(null);
+  const menuCardId = pressedCardId ?? params?.cardId;
 
   // The filter lapses when its last card changes status.
   const status = cards.some(card => card.status === chosenStatus)
     ? chosenStatus
     : null;
   const menuIndex = cards.findIndex(card => card.id === menuCardId);
+
+  const closeMenu = () => {
+    setPressedCardId(null);
+    if (params?.cardId) {
+      navigation.setParams({cardId: undefined});
+    }
+  };
 
   return (
     <>
@@ -56,9 +69,9 @@ export const SkillCards = ({skill, cards, isAddPrimary = false}) => {
         />
       ) : (
         <>
-          <View style={styles.filter}>
+          <View style={[styles.filter, isTablet && styles.wrappingFilter]}>
             <ChipGroup
-              isScrollable
+              isScrollable={!isTablet}
               label={t('skillDetail.filter')}
               options={listFilterOptions(cards)}
               value={status}
@@ -72,7 +85,7 @@ export const SkillCards = ({skill, cards, isAddPrimary = false}) => {
             header={
               skill.description && <TeachingNotes text={skill.description} />
             }
-            onOpen={setMenuCardId}
+            onOpen={setPressedCardId}
           />
         </>
       )}
@@ -86,7 +99,7 @@ export const SkillCards = ({skill, cards, isAddPrimary = false}) => {
           {...items[menuIndex]}
           index={menuIndex}
           cardCount={cards.length}
-          onClose={() => setMenuCardId(null)}
+          onClose={closeMenu}
         />
       )}
     </>

@@ -32,6 +32,7 @@ export const styles = StyleSheet.create({
     gap: spacing.md,
   },
   filter: {paddingVertical: spacing.md},
+  wrappingFilter: {paddingHorizontal: TILE_PADDING},
   list: {paddingHorizontal: TILE_PADDING},
   showMore: {marginBottom: spacing.sm},
   row: {

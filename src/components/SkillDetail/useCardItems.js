@@ -6,13 +6,13 @@ import {useToday} from '~/hooks/useToday';
 import {formatCardProgress} from '~/localization/formatCardProgress';
 import {getCardProgress} from '~/services/cardProgress';
 import {listMaintenanceStates} from '~/services/maintenance';
-import {getCriteria} from '~/services/program';
+import {getCriteria, hasFace} from '~/services/program';
 import {
   selectAggregates,
   selectCardHistory,
 } from '~/store/history/historySelectors';
 
-/** Returns {card, progressText, isReviewNeeded} for each of `cards`. `progressText` is null until the history is loaded. */
+/** Returns {card, progressText, isReviewNeeded, isFaceMissing} for each of `cards`. `progressText` is null until the history is loaded. */
 export const useCardItems = (skill, cards) => {
   const child = useChild();
   const today = useToday();
@@ -42,6 +42,7 @@ export const useCardItems = (skill, cards) => {
             sessionAggregates: getSessionAggregates(card),
           }),
         ),
+      isFaceMissing: skill.presentation !== 'instruction' && !hasFace(card),
       isReviewNeeded: maintenanceStates.some(
         state => state.card === card && state.type === 'needs_review',
       ),

@@ -3,7 +3,7 @@ export const cardForm = {
   editTitle: 'Edit card',
   words: 'Words',
   sdText: 'Instruction',
-  sdTextHint: 'What you say to start the trial (the SD).',
+  sdTextHint: 'What you say to start the trial.',
   sdTextPlaceholder: 'What is it?',
   sdTextRequired: 'Enter what you will say.',
   targetResponse: 'Target response',

@@ -7,6 +7,7 @@ export const cardListForm = {
     instruction: 'An instruction',
   },
   list: 'Cards, one on each line',
+  listHint: 'A repeated line makes one card.',
   lineTypeHints: {
     answer: 'What the child should say or touch.',
     displayText: 'A letter, word or number that the child reads on the card.',

@@ -2,6 +2,8 @@ export const childForm = {
   addTitle: 'Add child',
   editTitle: 'Edit {{name}}',
   profile: 'Profile',
+  newChildHint:
+    'Only the first name is needed. The rest can stay as it is, and you can change it later.',
   firstName: 'First name',
   firstNameRequired: 'Enter a first name.',
   birthYear: 'Birth year',

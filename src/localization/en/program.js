@@ -33,7 +33,8 @@ export const program = {
       needs_review: '{{label}} ({{skillName}}) needs review',
     },
     evidence: {
-      stalled: 'No gain in the last {{sessionCount}} sessions: {{percents}}.',
+      stalled:
+        'Of the last {{sessionCount}} sessions, the latest is no better than the first: {{percents}}.',
       prompt_dependence:
         '{{promptedCount}} of {{correctCount}} correct answers in the last {{sessionCount}} sessions needed a prompt.',
       position_bias:

@@ -33,8 +33,11 @@ export const sessionSummary = {
     baseline: 'Baseline: doesn’t count toward mastery',
     maintained: 'Still mastered',
     needs_review: 'Needs review: under {{percent}}%',
+    needs_review_prompted:
+      'Needs review: under {{percent}}%, because only independent answers count',
   },
   reopen: 'Reopen',
+  reopenHint: 'Reopen puts it back in training.',
   reopenLabel: 'Reopen {{card}}',
   notesTitle: 'For the report',
   instructorName: 'Instructor',

@@ -1,6 +1,7 @@
 export const skillDetail = {
-  criteria_one: 'Mastered at {{percent}}% in 1 session',
-  criteria_other: 'Mastered at {{percent}}% in {{count}} sessions in a row',
+  criteria_one: 'Goal: mastered at {{percent}}% in 1 session',
+  criteria_other:
+    'Goal: mastered at {{percent}}% in {{count}} sessions in a row',
   editSkill: 'Edit skill',
   addCard: 'Add card',
   addList: 'Add a list',
@@ -15,16 +16,16 @@ export const skillDetail = {
   removedMessage: 'Its past trials are still in Reports and Graphs.',
   backToProgram: 'Back to Program',
   instruction: 'You say: “{{text}}”',
+  instructionWithAction: 'Instruction: {{text}}',
   menu: {
     status: 'Status',
-    statusHints: {
-      auto: 'Cardlark updates this after each session. Choose a status to set it yourself.',
-      manual: 'Sessions won’t change this until you reset it to automatic.',
-    },
+    statusHint:
+      'Cardlark updates this after each session. A status that you choose stays until you reset it.',
     reviewHint:
       'The last check was under the mastery level. Reopen the card to teach it again.',
     reset: 'Reset to automatic',
     reopen: 'Reopen',
+    reopenHint: 'Reopen puts a learned card back in training.',
     order: 'Order',
     position: 'Card {{number}} of {{cardCount}}',
     moveUp: 'Move up',

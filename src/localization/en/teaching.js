@@ -30,6 +30,7 @@ export const teaching = {
     maintenance: 'Maintenance check',
   },
   intensities: {1: 'Mild', 2: 'Moderate', 3: 'Severe'},
+  missingFace: 'No picture or text for the child to see',
   unknownCard: 'Card not synced yet',
   unknownSkill: 'Skill not synced yet',
   cardCount_one: '{{count}} card',
