@@ -19,16 +19,17 @@ const copyAsset = ({files, httpServerLocation}, outputDirectory) =>
     ),
   );
 
-/** Writes a minified production bundle of `entry` and its assets. */
+/** Writes a production bundle of `entry` and its assets. */
 const buildPreview = async ({
   entry = 'dev/preview/index.js',
   outputDirectory = DEFAULT_DIRECTORY,
+  minify = true,
 } = {}) => {
   const {code, assets} = await runBuild(await loadMetroConfig(), {
     entry,
     platform: 'web',
     dev: false,
-    minify: true,
+    minify,
     assets: true,
   });
 
