@@ -1,5 +1,6 @@
 import Flag from 'lucide-react-native/icons/flag';
 import Gift from 'lucide-react-native/icons/gift';
+import {memo} from 'react';
 import {View} from 'react-native';
 
 import {RESULT_ICONS} from '~/common/IconCircle/resultIcons';
@@ -17,7 +18,7 @@ const SCORE_COLORS = {
   correct: colors.correct,
 };
 
-const ToolButton = ({icon: Icon, label, isWide, onPress}) => (
+const ToolButton = memo(({icon: Icon, label, isWide, onPress}) => (
   <Touchable
     aria-label={label}
     style={[styles.toolButton, isWide && styles.stackedToolButton]}
@@ -27,7 +28,7 @@ const ToolButton = ({icon: Icon, label, isWide, onPress}) => (
       {label}
     </Text>
   </Touchable>
-);
+));
 
 const ScoreButton = ({result, prompt, isTablet, ...props}) => {
   const Icon = RESULT_ICONS[result];
@@ -72,42 +73,38 @@ const ScoreButton = ({result, prompt, isTablet, ...props}) => {
 };
 
 /** Behavior, Reinforcer and the three score buttons, with Correct under the thumb. */
-export const ActionButtons = ({
-  prompt,
-  isScoringDisabled,
-  onScore,
-  onBehavior,
-  onReinforcer,
-}) => {
-  const {isTablet, isWide, handedRow} = useSessionLayout();
-  return (
-    <View style={[styles.group, isWide && handedRow]}>
-      <View style={[styles.group, handedRow, isWide && styles.wideTools]}>
-        <ToolButton
-          icon={Flag}
-          label={t('session.behavior')}
-          isWide={isWide}
-          onPress={onBehavior}
-        />
-        <ToolButton
-          icon={Gift}
-          label={t('session.reinforcer')}
-          isWide={isWide}
-          onPress={onReinforcer}
-        />
-      </View>
-      <View style={[styles.group, handedRow, isWide && styles.wideScores]}>
-        {Object.keys(SCORE_COLORS).map(result => (
-          <ScoreButton
-            key={result}
-            result={result}
-            prompt={prompt}
-            isTablet={isTablet}
-            disabled={isScoringDisabled}
-            onPress={() => onScore(result)}
+export const ActionButtons = memo(
+  ({prompt, isScoringDisabled, onScore, onBehavior, onReinforcer}) => {
+    const {isTablet, isWide, handedRow} = useSessionLayout();
+    return (
+      <View style={[styles.group, isWide && handedRow]}>
+        <View style={[styles.group, handedRow, isWide && styles.wideTools]}>
+          <ToolButton
+            icon={Flag}
+            label={t('session.behavior')}
+            isWide={isWide}
+            onPress={onBehavior}
           />
-        ))}
+          <ToolButton
+            icon={Gift}
+            label={t('session.reinforcer')}
+            isWide={isWide}
+            onPress={onReinforcer}
+          />
+        </View>
+        <View style={[styles.group, handedRow, isWide && styles.wideScores]}>
+          {Object.keys(SCORE_COLORS).map(result => (
+            <ScoreButton
+              key={result}
+              result={result}
+              prompt={prompt}
+              isTablet={isTablet}
+              disabled={isScoringDisabled}
+              onPress={() => onScore(result)}
+            />
+          ))}
+        </View>
       </View>
-    </View>
-  );
-};
+    );
+  },
+);

@@ -1,6 +1,7 @@
 import Gift from 'lucide-react-native/icons/gift';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {memo} from 'react';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 
@@ -51,7 +52,7 @@ const BannerAction = ({childId, onRepeat, onChoose}) => {
 };
 
 /** Shows `feedback`. While a reinforcer is owed, one tap records the child's last one again. */
-export const FeedbackBanner = ({feedback, session, ...actionProps}) => {
+export const FeedbackBanner = memo(({feedback, session, ...actionProps}) => {
   const {icon: Icon, tone} = APPEARANCES[feedback.type];
   const message = formatFeedback(feedback, session.schedule);
 
@@ -74,4 +75,4 @@ export const FeedbackBanner = ({feedback, session, ...actionProps}) => {
       )}
     </View>
   );
-};
+});

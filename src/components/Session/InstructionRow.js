@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {View} from 'react-native';
 
 import {InstructionText} from '~/common/Stimulus/InstructionText';
@@ -64,7 +64,7 @@ const AnswerToggle = ({isShown, onPress}) => {
 };
 
 /** What to say, with the answer on request, and Skip. `children` go before Skip. */
-export const InstructionRow = ({turn, isDisabled, onSkip, children}) => {
+export const InstructionRow = memo(({turn, isDisabled, onSkip, children}) => {
   const {isTablet} = useLayout();
   const [answerTurnIndex, setAnswerTurnIndex] = useState(null);
   const {card, presentation} = turn.stimulus;
@@ -111,4 +111,4 @@ export const InstructionRow = ({turn, isDisabled, onSkip, children}) => {
       </Touchable>
     </View>
   );
-};
+});

@@ -1,5 +1,6 @@
 import chunk from 'lodash/chunk';
 import Info from 'lucide-react-native/icons/info';
+import {memo} from 'react';
 import {View} from 'react-native';
 
 import {Notice} from '~/common/Notice/Notice';
@@ -42,43 +43,39 @@ const PromptButton = ({level, isSelected, isLastUsed, ...props}) => {
 };
 
 /** The six prompt levels. A dot marks `lastPrompt`. A baseline session has none to choose. */
-export const PromptSelector = ({
-  isBaseline,
-  prompt,
-  lastPrompt,
-  isDisabled,
-  onChange,
-}) => {
-  const {isTablet} = useLayout();
-  if (isBaseline) {
+export const PromptSelector = memo(
+  ({isBaseline, prompt, lastPrompt, isDisabled, onChange}) => {
+    const {isTablet} = useLayout();
+    if (isBaseline) {
+      return (
+        <Notice
+          icon={Info}
+          tone={tones.blue}
+          message={t('session.baselineHint')}
+        />
+      );
+    }
+    const rows = chunk(PROMPTS, isTablet ? PROMPTS.length : PHONE_COLUMN_COUNT);
     return (
-      <Notice
-        icon={Info}
-        tone={tones.blue}
-        message={t('session.baselineHint')}
-      />
+      <View
+        role="radiogroup"
+        aria-label={t('session.promptLevel')}
+        style={styles.group}>
+        {rows.map(levels => (
+          <View key={levels[0]} style={[styles.group, styles.row]}>
+            {levels.map(level => (
+              <PromptButton
+                key={level}
+                level={level}
+                isSelected={level === prompt}
+                isLastUsed={level === lastPrompt}
+                disabled={isDisabled}
+                onPress={() => onChange(level)}
+              />
+            ))}
+          </View>
+        ))}
+      </View>
     );
-  }
-  const rows = chunk(PROMPTS, isTablet ? PROMPTS.length : PHONE_COLUMN_COUNT);
-  return (
-    <View
-      role="radiogroup"
-      aria-label={t('session.promptLevel')}
-      style={styles.group}>
-      {rows.map(levels => (
-        <View key={levels[0]} style={[styles.group, styles.row]}>
-          {levels.map(level => (
-            <PromptButton
-              key={level}
-              level={level}
-              isSelected={level === prompt}
-              isLastUsed={level === lastPrompt}
-              disabled={isDisabled}
-              onPress={() => onChange(level)}
-            />
-          ))}
-        </View>
-      ))}
-    </View>
-  );
-};
+  },
+);

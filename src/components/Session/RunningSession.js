@@ -1,6 +1,7 @@
 import Flag from 'lucide-react-native/icons/flag';
 import Gift from 'lucide-react-native/icons/gift';
 import {useMemo, useState} from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import {CommandDialog} from '~/common/Overlay/CommandDialog';
 import {AbcSheet} from '~/components/AbcSheet/AbcSheet';
@@ -44,6 +45,7 @@ const EndDialog = ({isEarly, onCancel}) => (
   />
 );
 
+/** A tap renders this three times: locked, stored and confirmed. Stable handlers let its memoized parts skip those renders. */
 export const RunningSession = ({records, skips}) => {
   const {session, trials} = records;
   const turn = useTurn(records, skips);
@@ -56,34 +58,42 @@ export const RunningSession = ({records, skips}) => {
   const [runRecordBehavior] = useCommand(recordAbcEvent);
   const [overlay, setOverlay] = useState(null);
   const isIdle = isPaused || !turn;
+  const trialProgress = useMemo(
+    () => turn && <TrialProgress progress={turn.progress} />,
+    [turn],
+  );
 
   // The second tap of a double tap lands on whatever the first one uncovered, and must not score.
   const closeOverlay = () => {
     scoring.lockScoring();
     setOverlay(null);
   };
-  const resumeSession = () => {
+  const resumeSession = useLatestCallback(() => {
     scoring.lockScoring();
     setPaused(false);
-  };
-  const confirmEnd = () => setOverlay({type: 'end'});
-  const openReinforcers = () => setOverlay({type: 'reinforcer'});
-  const openBehavior = () => {
+  });
+  const pauseSession = useLatestCallback(() => setPaused(true));
+  const skipTurn = useLatestCallback(() => runSkip(turn.cardId));
+  const confirmEnd = useLatestCallback(() => setOverlay({type: 'end'}));
+  const openReinforcers = useLatestCallback(() =>
+    setOverlay({type: 'reinforcer'}),
+  );
+  const openBehavior = useLatestCallback(() => {
     setOverlay({type: 'behavior', wasPaused: isPaused});
     setPaused(true);
-  };
+  });
   const closeBehavior = () => {
     closeOverlay();
     setPaused(overlay.wasPaused);
   };
-  const saveReinforcer = async text => {
+  const saveReinforcer = useLatestCallback(async text => {
     const outcome = await runRecordReinforcer(text);
     if (outcome.isSuccess) {
       closeOverlay();
       showConfirmation({label: text, icon: Gift, tone: tones.amber});
     }
     return outcome;
-  };
+  });
   const saveBehavior = async values => {
     const outcome = await runRecordBehavior({
       ...values,
@@ -122,10 +132,7 @@ export const RunningSession = ({records, skips}) => {
               isDisabled={scoring.isLocked}
               onPress={scoring.undoLastTrial}
             />
-            <PauseButton
-              isDisabled={isPaused}
-              onPress={() => setPaused(true)}
-            />
+            <PauseButton isDisabled={isPaused} onPress={pauseSession} />
           </>
         }
         banner={
@@ -138,7 +145,7 @@ export const RunningSession = ({records, skips}) => {
             />
           )
         }
-        progress={turn && <TrialProgress progress={turn.progress} />}
+        progress={trialProgress}
         stage={
           <Stage
             turn={turn}
@@ -150,10 +157,7 @@ export const RunningSession = ({records, skips}) => {
         }
         renderInstruction={progress =>
           turn && (
-            <InstructionRow
-              turn={turn}
-              isDisabled={isPaused}
-              onSkip={() => runSkip(turn.cardId)}>
+            <InstructionRow turn={turn} isDisabled={isPaused} onSkip={skipTurn}>
               {progress}
             </InstructionRow>
           )

@@ -1,5 +1,6 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
+import {memo} from 'react';
 import {ScrollView, View} from 'react-native';
 
 import {Button} from '~/common/Button/Button';
@@ -33,7 +34,7 @@ const StageMessage = ({icon, title, message, children}) => (
 );
 
 /** The child's part of the screen: the card, or a message while there is none to show. */
-export const Stage = ({turn, isPaused, isLocked, onSelect, onResume}) => {
+export const Stage = memo(({turn, isPaused, isLocked, onSelect, onResume}) => {
   if (!turn) {
     return (
       <StageMessage
@@ -69,4 +70,4 @@ export const Stage = ({turn, isPaused, isLocked, onSelect, onResume}) => {
       onSelect={onSelect}
     />
   );
-};
+});

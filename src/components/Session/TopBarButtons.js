@@ -2,6 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Pause from 'lucide-react-native/icons/pause';
 import Square from 'lucide-react-native/icons/square';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import {memo} from 'react';
 
 import {Button} from '~/common/Button/Button';
 import {IconButton} from '~/common/Button/IconButton';
@@ -12,7 +13,7 @@ import {t} from '~/localization';
 import {styles} from './styles';
 
 /** Turns green once `isComplete`, since a banner can cover the progress line. */
-export const EndButton = ({isComplete, onPress}) => {
+export const EndButton = memo(({isComplete, onPress}) => {
   const {isTablet} = useLayout();
   return (
     <Button
@@ -26,7 +27,7 @@ export const EndButton = ({isComplete, onPress}) => {
       onPress={onPress}
     />
   );
-};
+});
 
 /** Counts down to `deadlineMs` (epoch milliseconds), and is disabled from then on. */
 export const UndoButton = ({deadlineMs, isDisabled, onPress}) => {
@@ -56,7 +57,7 @@ export const UndoButton = ({deadlineMs, isDisabled, onPress}) => {
   );
 };
 
-export const PauseButton = ({isDisabled, onPress}) => {
+export const PauseButton = memo(({isDisabled, onPress}) => {
   const props = {
     variant: 'secondary',
     icon: Pause,
@@ -69,4 +70,4 @@ export const PauseButton = ({isDisabled, onPress}) => {
   ) : (
     <IconButton style={styles.squareButton} {...props} />
   );
-};
+});

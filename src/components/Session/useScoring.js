@@ -1,5 +1,6 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import {useEffect, useState} from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import {RESULT_ICONS} from '~/common/IconCircle/resultIcons';
 import {useCommand} from '~/hooks/useCommand';
@@ -44,9 +45,13 @@ export const useScoring = (turn, showConfirmation) => {
     return () => clearTimeout(timeoutId);
   }, [isDebouncing]);
 
+  const selectPrompt = useLatestCallback(level =>
+    setSelection({turnIndex: turn.index, prompt: level}),
+  );
+
   const lockScoring = () => setIsDebouncing(true);
 
-  const scoreTurn = async (result, selectedIndex) => {
+  const scoreTurn = useLatestCallback(async (result, selectedIndex) => {
     lockScoring();
     const {isSuccess, result: receipt} = await runRecord(
       createTrialFields(turn, {result, prompt, selectedIndex}),
@@ -63,7 +68,14 @@ export const useScoring = (turn, showConfirmation) => {
         tone: resultTones[result],
       });
     }
-  };
+  });
+
+  const scoreTouch = useLatestCallback(index =>
+    scoreTurn(
+      index === turn.stimulus.targetIndex ? 'correct' : 'incorrect',
+      index,
+    ),
+  );
 
   const undoLastTrial = async () => {
     const {receipt, turnIndex} = lastTrial;
@@ -83,13 +95,9 @@ export const useScoring = (turn, showConfirmation) => {
     isLocked: isDebouncing || isRecording || isUndoing,
     undoDeadlineMs: lastTrial?.undoDeadlineMs ?? 0,
     lockScoring,
-    selectPrompt: level => setSelection({turnIndex: turn.index, prompt: level}),
+    selectPrompt,
     scoreTurn,
-    scoreTouch: index =>
-      scoreTurn(
-        index === turn.stimulus.targetIndex ? 'correct' : 'incorrect',
-        index,
-      ),
+    scoreTouch,
     undoLastTrial,
   };
 };
