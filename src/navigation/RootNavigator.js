@@ -39,6 +39,7 @@ const renderChildScope = ({route, children}) => (
   <ChildScope childId={route.params.childId}>{children}</ChildScope>
 );
 
+// Metro inlines each import at its use, so `getComponent` evaluates a screen's modules when it opens, not at launch.
 export const RootNavigator = () => {
   const status = useSelector(selectAuthStatus);
   if (status !== 'signed_in' && status !== 'signed_out') {
@@ -60,18 +61,39 @@ export const RootNavigator = () => {
               component={Children}
               options={NAVY_HEADER_OPTIONS}
             />
-            <Stack.Screen name={ROUTES.childForm} component={ChildForm} />
-            <Stack.Screen name={ROUTES.settings} component={Settings} />
-            <Stack.Screen name={ROUTES.syncStatus} component={SyncStatus} />
-            <Stack.Screen name={ROUTES.credits} component={Credits} />
+            <Stack.Screen
+              name={ROUTES.childForm}
+              getComponent={() => ChildForm}
+            />
+            <Stack.Screen
+              name={ROUTES.settings}
+              getComponent={() => Settings}
+            />
+            <Stack.Screen
+              name={ROUTES.syncStatus}
+              getComponent={() => SyncStatus}
+            />
+            <Stack.Screen name={ROUTES.credits} getComponent={() => Credits} />
             <Stack.Group screenLayout={renderChildScope}>
-              <Stack.Screen name={ROUTES.childHome} component={ChildHomeTabs} />
-              <Stack.Screen name={ROUTES.cardForm} component={CardForm} />
-              <Stack.Screen name={ROUTES.session} component={Session} />
-              <Stack.Screen name={ROUTES.skillForm} component={SkillForm} />
+              <Stack.Screen
+                name={ROUTES.childHome}
+                getComponent={() => ChildHomeTabs}
+              />
+              <Stack.Screen
+                name={ROUTES.cardForm}
+                getComponent={() => CardForm}
+              />
+              <Stack.Screen
+                name={ROUTES.session}
+                getComponent={() => Session}
+              />
+              <Stack.Screen
+                name={ROUTES.skillForm}
+                getComponent={() => SkillForm}
+              />
               <Stack.Screen
                 name={ROUTES.cardListForm}
-                component={CardListForm}
+                getComponent={() => CardListForm}
               />
             </Stack.Group>
           </>
