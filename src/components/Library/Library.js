@@ -71,7 +71,9 @@ export const Library = ({navigation}) => {
               />
             </EmptyState>
           ) : (
+            // A new key scrolls to the top and renders one screen of tiles first, not the list's whole window.
             <LibraryGrid
+              key={JSON.stringify(appliedFilters)}
               results={results}
               copyIdsByLibraryId={copyIdsByLibraryId}
               selectedId={previewSkill?.id}

@@ -1,6 +1,7 @@
 import maxBy from 'lodash/maxBy';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
+import {memo} from 'react';
 import {ScrollView, View} from 'react-native';
 
 import {Button} from '~/common/Button/Button';
@@ -27,7 +28,7 @@ const formatFacts = ({domain, level, cards}) => {
   ].join(' · ');
 };
 
-const PreviewBody = ({skill}) => (
+const PreviewBody = memo(({skill}) => (
   <>
     <Text variant="caption" style={styles.facts}>
       {formatFacts(skill)}
@@ -35,7 +36,7 @@ const PreviewBody = ({skill}) => (
     <TeachingNotes text={skill.description} />
     <CardPreviewList cards={skill.cards} />
   </>
-);
+));
 
 /** Adds `skill`, or opens the child's copy of it, whose id is `copyId`. */
 const PreviewAction = ({skill, copyId, style, onDone}) => {

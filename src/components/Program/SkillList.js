@@ -31,7 +31,8 @@ export const SkillList = ({program, selectedSkillId}) => {
     <SectionList
       sections={sections}
       keyExtractor={getEntryKey}
-      initialNumToRender={20}
+      initialNumToRender={12}
+      windowSize={5}
       stickySectionHeadersEnabled={false}
       style={styles.fill}
       contentContainerStyle={[styles.listContent, {paddingHorizontal: gutter}]}
