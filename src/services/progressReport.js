@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy';
+import keyBy from 'lodash/keyBy';
 import orderBy from 'lodash/orderBy';
 
 import {foldText} from '~/utils/text';
@@ -89,13 +90,39 @@ const summarizeSkill = (skill, dateRange, source) => {
   };
 };
 
+/** Returns a lookup of the day aggregates that a skill's summary depends on, so that no skill scans the whole history. */
+const indexSkillDays = ({cards, aggregates}) => {
+  const cardsById = keyBy(cards, 'id');
+  const days = aggregates.map(aggregate => ({
+    aggregate,
+    // Its trials can be on the next day.
+    hasBaselineSession: getBaselineSessionIds([aggregate]).size > 0,
+    skillIds: new Set(
+      [
+        ...Object.values(aggregate.trialCounts).flatMap(Object.keys),
+        ...aggregate.statusChanges.map(({cardId}) => cardId),
+      ].map(cardId => cardsById[cardId]?.skillId),
+    ),
+  }));
+  return skill =>
+    days
+      .filter(day => day.hasBaselineSession || day.skillIds.has(skill.id))
+      .map(day => day.aggregate);
+};
+
 /**
  * Summarizes `dateRange` for a supervisor: each skill with trials in it, then the behaviors in `abcEvents`.
  * Baselines and mastery dates also reach back before the range. `source` is as for `computeGraph`.
  */
 export const computeProgressReport = ({dateRange, source, abcEvents}) => {
+  const getSkillDays = indexSkillDays(source);
   const skills = source.skills
-    .map(skill => summarizeSkill(skill, dateRange, source))
+    .map(skill =>
+      summarizeSkill(skill, dateRange, {
+        ...source,
+        aggregates: getSkillDays(skill),
+      }),
+    )
     .filter(
       ({totalCounts}) =>
         totalCounts.trialCount + totalCounts.correctionCount > 0,

@@ -9,6 +9,9 @@ import {showErrorToast} from '~/utils/toast';
 
 import {EXPORT_FORMATS, getExportFileName} from './exportFormats';
 
+/** A render of the dialog costs more than reading a day. */
+const DAYS_PER_PROGRESS_UPDATE = 10;
+
 /**
  * Returns {shareExport(format), progress}. `progress` is {format, dayCount, totalDayCount} while a file is being made.
  * Unmounting abandons the export.
@@ -29,11 +32,13 @@ export const useExport = (source, dateRange) => {
         isInRange(aggregate.localDate, dateRange) && needsDay(aggregate),
     );
     for (const [index, {childId, localDate}] of aggregates.entries()) {
-      setProgress({
-        format,
-        dayCount: index + 1,
-        totalDayCount: aggregates.length,
-      });
+      if (index % DAYS_PER_PROGRESS_UPDATE === 0) {
+        setProgress({
+          format,
+          dayCount: index + 1,
+          totalDayCount: aggregates.length,
+        });
+      }
       writer.addDay(await dispatch(readDay({childId, localDate})));
       if (signal.aborted) {
         return;
