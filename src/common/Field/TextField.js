@@ -1,3 +1,4 @@
+import {useContext, useEffect, useRef, useState} from 'react';
 import {useController} from 'react-hook-form';
 import {View} from 'react-native';
 
@@ -5,6 +6,7 @@ import {Text} from '~/common/Text/Text';
 import {t} from '~/localization';
 
 import {FieldMessage} from './FieldMessage';
+import {FieldScrollContext} from './FieldScrollContext';
 import {Input} from './Input';
 import {styles} from './styles';
 
@@ -21,8 +23,24 @@ export const TextField = ({
 }) => {
   const {field, fieldState} = useController({control, name});
   const fullLabel = isOptional ? t('common.optionalLabel', {label}) : label;
+  const scrollToField = useContext(FieldScrollContext);
+  const viewRef = useRef(null);
+  const [isFocused, setIsFocused] = useState(false);
+
+  // A failed submit focuses the first invalid input, and focus alone does not scroll its message into view.
+  useEffect(() => {
+    if (isFocused && fieldState.invalid) {
+      scrollToField?.(viewRef.current, control);
+    }
+  }, [control, fieldState.invalid, isFocused, scrollToField]);
+
+  const handleBlur = () => {
+    setIsFocused(false);
+    field.onBlur();
+  };
+
   return (
-    <View style={[styles.field, style]}>
+    <View ref={viewRef} style={[styles.field, style]}>
       <Text variant="label">{fullLabel}</Text>
       <Input
         ref={field.ref}
@@ -31,7 +49,8 @@ export const TextField = ({
         isInvalid={fieldState.invalid}
         style={inputStyle}
         onChangeText={field.onChange}
-        onBlur={field.onBlur}
+        onFocus={() => setIsFocused(true)}
+        onBlur={handleBlur}
         {...inputProps}
       />
       <FieldMessage error={fieldState.error?.message} hint={hint} />

@@ -1,9 +1,10 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import {useFormState} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 
 import {Button} from '~/common/Button/Button';
+import {FieldScrollContext} from '~/common/Field/FieldScrollContext';
 import {DiscardDialog} from '~/common/Overlay/DiscardDialog';
 import {FormScrollView, KeyboardFrame} from '~/common/Screen/KeyboardFrame';
 import {Screen} from '~/common/Screen/Screen';
@@ -14,6 +15,7 @@ import {t} from '~/localization';
 import {sizes, spacing} from '~/theme';
 
 const ASIDE_WIDTH = 440;
+const FIELD_SCROLL_MARGIN = 96;
 
 /**
  * A full-screen form with Save in its header. `onSave(values)` resolves to {isSuccess}, as `useCommand` does,
@@ -36,6 +38,8 @@ export const FormScreen = ({
   const {isDirty, isSubmitting} = useFormState({control: form.control});
   const [isSaved, setIsSaved] = useState(false);
   const [blockedAction, setBlockedAction] = useState(null);
+  const scrollRef = useRef(null);
+  const fieldsRef = useRef(null);
   const isFinished = isSaved || isClosing;
 
   useDeferredSignOut();
@@ -48,6 +52,19 @@ export const FormScreen = ({
     }
   }, [isFinished, navigation]);
 
+  const scrollToField = useCallback(
+    (view, control) => {
+      // A field with another `control` belongs to a sheet, outside the scroll view.
+      if (control === form.control) {
+        view.measureLayout(fieldsRef.current, (_x, y) =>
+          scrollRef.current?.scrollTo({
+            y: Math.max(0, y - FIELD_SCROLL_MARGIN),
+          }),
+        );
+      }
+    },
+    [form.control],
+  );
   const submitForm = form.handleSubmit(async values =>
     setIsSaved((await onSave(values)).isSuccess),
   );
@@ -76,9 +93,13 @@ export const FormScreen = ({
           </ScreenHeader>
         </View>
         <View style={[styles.body, aside && column]}>
-          <FormScrollView style={styles.scroll}>
-            <View style={[column, styles.fields, {paddingHorizontal: gutter}]}>
-              {children}
+          <FormScrollView ref={scrollRef} style={styles.scroll}>
+            <View
+              ref={fieldsRef}
+              style={[column, styles.fields, {paddingHorizontal: gutter}]}>
+              <FieldScrollContext value={scrollToField}>
+                {children}
+              </FieldScrollContext>
             </View>
           </FormScrollView>
           {aside && (

@@ -5,6 +5,7 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
+import {ScrollView, View} from 'react-native';
 
 import App from '~/App';
 import {createUpsertChange} from '~/store/persistence/entities';
@@ -44,6 +45,19 @@ it('opens Settings from the explanation of denied photo access', async () => {
   await pressControl('link', 'Open Settings');
 
   expect(platform.permissions.openSettings).toHaveBeenCalledTimes(1);
+});
+
+it('scrolls the field that a failed Save focuses into view with its message', async () => {
+  View.prototype.measureLayout.mockImplementationOnce((_parent, onSuccess) =>
+    onSuccess(0, 900),
+  );
+  const input = screen.getAllByPlaceholderText('#RRGGBB').at(-1);
+  fireEvent.changeText(input, '#12');
+
+  await pressButton('Save');
+  fireEvent(input, 'focus');
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({y: 804});
 });
 
 it('disables Save while a photo is importing', async () => {
