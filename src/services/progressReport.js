@@ -10,11 +10,11 @@ import {
   listCardCounts,
   sumTrialCounts,
 } from './graphs/dailyCounts';
-import {computeGraph} from './graphs/graph';
+import {computeGraph, getCriteriaMetric} from './graphs/graph';
 import {getMasteryDates} from './graphs/masteryDates';
 import {getCriteria} from './program';
 
-/** The current level pools this many of the last days with trials. */
+/** The current level pools this many of the last days with teaching or maintenance trials. */
 export const CURRENT_LEVEL_DAY_COUNT = 3;
 const COMMON_TEXT_COUNT = 3;
 
@@ -59,13 +59,11 @@ const summarizeSkill = (skill, dateRange, source) => {
   const daysInRange = listDays(
     aggregatesToEnd.filter(({localDate}) => isInRange(localDate, dateRange)),
   );
-  const taughtDays = daysInRange
+  const nonBaselineDays = daysInRange
     .map(day => day.filter(entry => !isBaseline(entry)))
     .filter(day => day.length > 0);
   const criteria = getCriteria(source.child, skill);
-  const metric = criteria.requireIndependent
-    ? 'percent_independent'
-    : 'percent_correct';
+  const metric = getCriteriaMetric(criteria);
   const masteryDates = getMasteryDates(cards, aggregatesToEnd);
 
   return {
@@ -75,7 +73,7 @@ const summarizeSkill = (skill, dateRange, source) => {
     baselineCounts: sumDays(
       listDays(aggregatesToEnd).map(day => day.filter(isBaseline)),
     ),
-    currentCounts: sumDays(taughtDays.slice(-CURRENT_LEVEL_DAY_COUNT)),
+    currentCounts: sumDays(nonBaselineDays.slice(-CURRENT_LEVEL_DAY_COUNT)),
     graph: computeGraph(
       {targetType: 'skill', targetId: skill.id, metric, chartType: 'line'},
       dateRange,
