@@ -47,6 +47,21 @@ describe('computeProgressReport', () => {
     });
   });
 
+  it('counts a baseline whose trials all came after midnight', () => {
+    const aggregates = [
+      createAggregate('2027-01-04', [], 'baseline'),
+      computeDayAggregate(
+        createDay({
+          localDate: '2027-01-05',
+          trials: [createTrial({sessionId: '2027-01-04', cardId: 'card'})],
+        }),
+      ),
+    ];
+    expect(createReport({aggregates}).skills[0].baselineCounts.trialCount).toBe(
+      1,
+    );
+  });
+
   it('pools the last three days taught in the range as the current level', () => {
     const aggregates = [
       createAggregate('2027-01-04', ['incorrect']),
