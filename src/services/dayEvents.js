@@ -17,14 +17,16 @@ const getCardFields = (cardId, {skillsById, cardsById}) => {
 
 /**
  * Offline devices each log a card's promotion from the status that they last saw.
- * Omits an automatic change whose `fromStatus` is not the card's previous listed `toStatus`.
+ * Omits an automatic change whose `fromStatus` is not the card's previous listed `toStatus`, unless it goes higher.
  */
 const omitStaleChanges = statusChanges => {
   const statusesByCardId = new Map();
   return sortBy(statusChanges, 'at').filter(
     ({cardId, fromStatus, toStatus, setBy}) => {
       const listedStatus = statusesByCardId.get(cardId) ?? fromStatus;
-      if (setBy === 'auto' && fromStatus !== listedStatus) {
+      const isStale =
+        fromStatus !== listedStatus && !isHigherStatus(toStatus, listedStatus);
+      if (setBy === 'auto' && isStale) {
         return false;
       }
       statusesByCardId.set(cardId, toStatus);

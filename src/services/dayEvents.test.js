@@ -87,6 +87,11 @@ describe('status changes from several devices', () => {
       expected: ['in_training', 'mastered'],
     },
     {
+      name: 'keeps a higher promotion from a stale status',
+      changes: [ACQUISITION, {...ACQUISITION, toStatus: 'mastered'}],
+      expected: ['acquired', 'mastered'],
+    },
+    {
       name: 'keeps a promotion after a demotion',
       changes: [ACQUISITION, DEMOTION, ACQUISITION],
       expected: ['acquired', 'in_training', 'acquired'],
