@@ -75,7 +75,9 @@ test('the banner moves neither the card nor the buttons', async ({
   await page.setViewportSize({width: 390, height: 844});
   await startSequentialSession(page, email, 'Farm animals');
   await recordTrial(page, 'Correct');
-  await expect(page.getByText('Due: reinforce now (CRF)')).toBeVisible();
+  await expect(
+    page.getByText('Due: reward every correct answer (CRF)'),
+  ).toBeVisible();
   const layoutWithBanner = await measureLayout();
 
   await recordReinforcer(page, 'Praise');

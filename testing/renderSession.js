@@ -10,6 +10,7 @@ import {readStoredEvents} from './startDevice';
 import {createFarmProgram} from './startSessionApp';
 
 export const SCORE_LOCK_MS = 250;
+const OPTION_LOCK_MS = 800;
 
 /** Presses the last control with `role` and `name`, which is the one in the topmost sheet or dialog. */
 export const pressControl = async (role, name) => {
@@ -29,7 +30,7 @@ export const advanceTime = durationMs =>
 /** Presses a score button or an option, and waits until the next can be pressed. */
 export const scoreTrial = async name => {
   await pressButton(name);
-  await advanceTime(SCORE_LOCK_MS);
+  await advanceTime(OPTION_LOCK_MS);
 };
 
 /** Renders the app with `program`, on Maya's Session tab. Returns {platform, server, network, storage, readEvents}. */
@@ -59,6 +60,7 @@ export const renderSession = async (program, chooseSetup) => {
   await pressButton('Start session');
   await pressButton('Got it, let’s start');
   await screen.findByRole('button', {name: 'Correct'});
+  await advanceTime(OPTION_LOCK_MS);
   return app;
 };
 

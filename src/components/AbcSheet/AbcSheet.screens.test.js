@@ -94,7 +94,7 @@ it('stops the session’s clock while it is open', async () => {
   await advanceTime(30_000);
   await pressButton('Close');
   await advanceTime(2500);
-  expect(screen.getByText('0:02 · 0 trials')).toBeOnTheScreen();
+  expect(screen.getByText('0:03 · 0 trials')).toBeOnTheScreen();
 });
 
 describe('Manage lists', () => {

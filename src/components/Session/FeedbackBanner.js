@@ -9,12 +9,11 @@ import {Text} from '~/common/Text/Text';
 import {Touchable} from '~/common/Touchable/Touchable';
 import {useAnnouncement} from '~/hooks/useAnnouncement';
 import {t} from '~/localization';
-import {formatStopwatch} from '~/localization/formatStopwatch';
-import {isIntervalSchedule} from '~/services/constants';
 import {getLastReinforcerKey} from '~/store/session/sessionKeys';
 import {selectValue} from '~/store/values/valuesSlice';
 import {tones} from '~/theme';
 
+import {formatFeedback} from './formatFeedback';
 import {styles} from './styles';
 
 const APPEARANCES = {
@@ -22,15 +21,6 @@ const APPEARANCES = {
   under_reinforcing: {icon: TriangleAlert, tone: tones.red},
   over_reinforcing: {icon: Info, tone: tones.blue},
 };
-
-const formatFeedback = (feedback, schedule) =>
-  t(`session.feedback.${feedback.type}`, {
-    ...feedback,
-    context: isIntervalSchedule(schedule) ? 'interval' : 'ratio',
-    time: feedback.gap && formatStopwatch(feedback.gap),
-    schedule:
-      schedule.type === 'CRF' ? 'CRF' : `${schedule.type}${schedule.value}`,
-  });
 
 const BannerAction = ({childId, onRepeat, onChoose}) => {
   const reinforcer = useSelector(state =>

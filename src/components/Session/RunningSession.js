@@ -45,7 +45,7 @@ const EndDialog = ({isEarly, onCancel}) => (
   />
 );
 
-/** A tap renders this three times: locked, stored and confirmed. Stable handlers let its memoized parts skip those renders. */
+/** A tap renders this several times: locked, stored, confirmed and unlocked. Stable handlers let its memoized parts skip those renders. */
 export const RunningSession = ({records, skips}) => {
   const {session, trials} = records;
   const turn = useTurn(records, skips);
@@ -63,7 +63,7 @@ export const RunningSession = ({records, skips}) => {
     [turn],
   );
 
-  // The second tap of a double tap lands on whatever the first one uncovered, and must not score.
+  // The second tap of a double tap lands on whatever the first one uncovered, and must not score or select a prompt.
   const closeOverlay = () => {
     scoring.lockScoring();
     setOverlay(null);
@@ -150,7 +150,7 @@ export const RunningSession = ({records, skips}) => {
           <Stage
             turn={turn}
             isPaused={isPaused}
-            isLocked={scoring.isLocked}
+            isLocked={scoring.areOptionsLocked}
             onSelect={scoring.scoreTouch}
             onResume={resumeSession}
           />
@@ -166,7 +166,7 @@ export const RunningSession = ({records, skips}) => {
           isBaseline={session.type === 'baseline'}
           prompt={scoring.prompt}
           lastPrompt={turn?.lastPrompt}
-          isDisabled={isIdle}
+          isDisabled={isIdle || scoring.isLocked}
           onChange={scoring.selectPrompt}
         />
         <ActionButtons

@@ -12,6 +12,7 @@ import {
   pressButton,
   pressControl,
   renderSession,
+  renderSessionSetup,
   SCORE_LOCK_MS,
   scoreTrial,
 } from '~testing/renderSession';
@@ -155,6 +156,32 @@ it('ignores a tap that follows the closing of a sheet at once', async () => {
   await pressButton('Bubbles');
   await pressButton('Correct');
   expect(await readEvents('trial')).toEqual([]);
+});
+
+it('ignores a prompt tap that follows the closing of a sheet at once', async () => {
+  await renderSession();
+  await pressButton('Reinforcer');
+  await pressButton('Bubbles');
+  await pressControl('radio', 'Verbal');
+  expect(screen.getByRole('radio', {name: 'Independent'})).toBeChecked();
+});
+
+it('ignores a prompt tap that follows the start at once', async () => {
+  await renderSessionSetup();
+  await pressButton('Start session');
+  await pressButton('Got it, let’s start');
+  await pressControl('radio', 'Gestural');
+  expect(screen.getByRole('radio', {name: 'Independent'})).toBeChecked();
+});
+
+it('locks the options for longer than the score buttons', async () => {
+  await renderSession(createFarmProgram({skill: {presentation: 'choice'}}));
+  await pressButton('Cow');
+  await advanceTime(400);
+  expect(screen.getByRole('button', {name: 'Pig'})).toBeDisabled();
+  expect(screen.getByRole('button', {name: 'Correct'})).toBeEnabled();
+  await advanceTime(400);
+  expect(screen.getByRole('button', {name: 'Pig'})).toBeEnabled();
 });
 
 it('preloads the next card’s picture', async () => {

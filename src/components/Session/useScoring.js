@@ -1,5 +1,5 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 import {RESULT_ICONS} from '~/common/IconCircle/resultIcons';
@@ -9,7 +9,11 @@ import {createTrialFields} from '~/services/sessionView';
 import {recordTrial, undoTrial} from '~/store/session/sessionActions';
 import {resultTones, tones} from '~/theme';
 
+import {useLock} from './useLock';
+
 const DOUBLE_TAP_LOCK_MS = 250;
+/** A child's repeated touch comes later than an adult's double tap. */
+const OPTION_LOCK_MS = 800;
 const UNDO_WINDOW_MS = 10_000;
 
 const getDefaultPrompt = turn => {
@@ -22,11 +26,15 @@ const getDefaultPrompt = turn => {
   return turn.stimulus.options.length > 0 ? 'gestural' : 'model';
 };
 
-/** Scores `turn` with the selected prompt, and undoes the last trial. `isLocked` holds for a moment after each tap or `lockScoring()`. */
+/**
+ * Scores `turn` with the selected prompt, and undoes the last trial. On mount, each score and `lockScoring()`,
+ * `isLocked` holds briefly for the instructor's controls, and `areOptionsLocked` longer for the child's options.
+ */
 export const useScoring = (turn, showConfirmation) => {
   const [runRecord, isRecording] = useCommand(recordTrial);
   const [runUndo, isUndoing] = useCommand(undoTrial);
-  const [isDebouncing, setIsDebouncing] = useState(false);
+  const [isDebouncing, lockControls] = useLock(DOUBLE_TAP_LOCK_MS);
+  const [areOptionsDebouncing, lockOptions] = useLock(OPTION_LOCK_MS);
   const [selection, setSelection] = useState(null);
   const [lastTrial, setLastTrial] = useState(null);
   const prompt =
@@ -34,22 +42,14 @@ export const useScoring = (turn, showConfirmation) => {
       ? selection.prompt
       : getDefaultPrompt(turn);
 
-  useEffect(() => {
-    if (!isDebouncing) {
-      return undefined;
-    }
-    const timeoutId = setTimeout(
-      () => setIsDebouncing(false),
-      DOUBLE_TAP_LOCK_MS,
-    );
-    return () => clearTimeout(timeoutId);
-  }, [isDebouncing]);
-
   const selectPrompt = useLatestCallback(level =>
     setSelection({turnIndex: turn.index, prompt: level}),
   );
 
-  const lockScoring = () => setIsDebouncing(true);
+  const lockScoring = () => {
+    lockControls();
+    lockOptions();
+  };
 
   const scoreTurn = useLatestCallback(async (result, selectedIndex) => {
     lockScoring();
@@ -90,9 +90,11 @@ export const useScoring = (turn, showConfirmation) => {
     }
   };
 
+  const isLocked = isDebouncing || isRecording || isUndoing;
   return {
     prompt,
-    isLocked: isDebouncing || isRecording || isUndoing,
+    isLocked,
+    areOptionsLocked: isLocked || areOptionsDebouncing,
     undoDeadlineMs: lastTrial?.undoDeadlineMs ?? 0,
     lockScoring,
     selectPrompt,

@@ -41,11 +41,14 @@ export const session = {
   removedTitle: 'This session was deleted',
   removedMessage: 'It was deleted on another device.',
   feedback: {
-    due: 'Due: reinforce now ({{schedule}})',
+    due_ratio: 'Due: reinforce now ({{schedule.type}}{{schedule.value}})',
+    due_interval:
+      'Due: reinforce now ({{schedule.type}} {{schedule.value}} sec)',
+    dueEveryTime: 'Due: reward every correct answer (CRF)',
     over_reinforcing:
       'Over-reinforcing: {{reinforcedCount}} of last {{trialCount}}',
-    under_reinforcing_ratio: 'Under-reinforcing: none for {{gap}} correct',
-    under_reinforcing_interval: 'Under-reinforcing: none for {{time}}',
+    under_reinforcing_ratio: 'Under-reinforcing: no reward for {{gap}} correct',
+    under_reinforcing_interval: 'Under-reinforcing: no reward for {{time}}',
     repeat: 'Gave {{reinforcer}}',
     choose: 'Choose',
     chooseLabel: 'Choose a reward',
