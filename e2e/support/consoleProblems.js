@@ -7,8 +7,9 @@ const EXPECTED_REQUEST_FAILURE =
 // React Navigation passes this prop, which only the web renderer deprecates.
 const RENDERER_DEPRECATION = /^props\.pointerEvents is deprecated/;
 
-// Playwright's socket proxy can relay a frame just after `goOffline` or a navigation closed that socket.
-const CLOSED_PROXY_SOCKET = /^WebSocket is already in CLOSING or CLOSED state/;
+// `goOffline` or a navigation can close a proxied socket while it connects or relays a frame.
+const CLOSED_PROXY_SOCKET =
+  /WebSocket is (already in CLOSING or CLOSED state|closed before the connection is established)/;
 
 const isProblem = message => {
   const isExpectedRequestFailure =
