@@ -1,8 +1,8 @@
 export const criteria = {
   fields: {
-    acquiredPct: 'Acquired at (% correct)',
+    acquiredPct: 'Acquired at (%\u00a0correct)',
     acquiredSessions: 'Sessions in a row to acquire',
-    masteredPct: 'Mastered at (% correct)',
+    masteredPct: 'Mastered at (%\u00a0correct)',
     masteredSessions: 'Sessions in a row to master',
     minTrialsPerSession: 'Minimum trials per session',
     requireIndependent: 'Only independent answers count',
