@@ -28,7 +28,9 @@ export const Totals = ({records}) => {
             accessible
             style={[styles.total, !isTablet && styles.phoneTotal]}>
             <Text variant="title">{value}</Text>
-            <Text variant="caption">{t(`sessionSummary.totals.${name}`)}</Text>
+            <Text variant="caption">
+              {t(`sessionSummary.totals.${name}`, {count: value})}
+            </Text>
           </View>
         ))}
       </View>

@@ -5,11 +5,14 @@ export const sessionSummary = {
   duration_one: '1 minute',
   duration_other: '{{count, number}} minutes',
   totals: {
-    trials: 'Trials',
+    trials_one: 'Trial',
+    trials_other: 'Trials',
     correct: 'Correct',
     independent: 'Independent',
-    reinforcers: 'Reinforcers',
-    behaviors: 'Behaviors',
+    reinforcers_one: 'Reinforcer',
+    reinforcers_other: 'Reinforcers',
+    behaviors_one: 'Behavior',
+    behaviors_other: 'Behaviors',
   },
   corrections_one: 'Includes 1 correction trial, which isn’t scored.',
   corrections_other:
