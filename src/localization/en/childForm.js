@@ -11,7 +11,7 @@ export const childForm = {
   photo: 'Photo',
   criteria: 'Mastery criteria',
   criteriaHint:
-    'These decide when a card is learned. The defaults suit most children.',
+    'These decide when a card is learned. You can leave them as they are.',
   schedule: 'Reinforcement schedule',
   scheduleHint:
     'How often a reward is due. Cardlark reminds you during a session.',

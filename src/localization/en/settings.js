@@ -16,7 +16,7 @@ export const settings = {
     'Erases every child, session and picture, on all of your devices.',
   deleteTitle: 'Delete your account?',
   deleteMessage:
-    'This erases every child, session and picture of {{email}}, from our server and from all of your devices. It can’t be undone.',
+    'This erases every child, session and picture in the account {{email}}, from our server and all of your devices. It can’t be undone.',
   deleteConfirmation: 'Type {{word}} to confirm',
   deleteWord: 'DELETE',
   deleteWordMissing: 'Type the word {{word}}.',
