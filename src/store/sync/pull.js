@@ -15,6 +15,12 @@ import {CURSOR_KEY, HAS_PULLED_KEY} from './syncKeys';
 const SLICE_SIZE = 200;
 const DAY_UPSERT_SLICE_SIZE = 450;
 
+/** Long enough for a slow device to paint the result of a tap. */
+const PAINT_DELAY_MS = 100;
+
+/** With this many changes left, a pull would keep the thread busy for a noticeable time. */
+const LONG_PULL_CHANGE_COUNT = 1000;
+
 const isDayUpsert = ({entity, op}) => isDayEntity(entity) && op === 'upsert';
 
 /** Splits a page into transactions that rewrite at most one day each, so that a tap never waits long. */
@@ -67,14 +73,33 @@ const setValueIfChanged = (transaction, key, value) => {
   }
 };
 
+const applySlice = (database, slice) =>
+  database.runTransaction(transaction => applyChanges(transaction, slice));
+
+const countOutboxEntries = database =>
+  database.runExclusive((_snapshot, storage) => storage.countKeys('outbox'));
+
+/** Stores one slice of a long pull. If a local change was waiting for it, that change is painted before the next. */
+const applyPacedSlice = async (database, slice) => {
+  const [entryCount] = await Promise.all([
+    countOutboxEntries(database),
+    applySlice(database, slice),
+  ]);
+  if ((await countOutboxEntries(database)) > entryCount) {
+    await new Promise(resolve => setTimeout(resolve, PAINT_DELAY_MS));
+  }
+};
+
 /** The cursor is stored with the last slice, so a kill only repeats the page. */
-const applyPage = async (database, {changes, cursor, hasMore}) => {
+const applyPage = async (
+  database,
+  {changes, cursor, hasMore, remainingCount},
+) => {
+  const isLongPull = remainingCount >= LONG_PULL_CHANGE_COUNT;
   const slices = slicePage(changes);
   const lastSlice = slices.pop();
   for (const slice of slices) {
-    await database.runTransaction(transaction =>
-      applyChanges(transaction, slice),
-    );
+    await (isLongPull ? applyPacedSlice : applySlice)(database, slice);
   }
   await database.runTransaction(async transaction => {
     if (lastSlice) {
