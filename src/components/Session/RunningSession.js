@@ -166,7 +166,7 @@ export const RunningSession = ({records, skips}) => {
           isBaseline={session.type === 'baseline'}
           prompt={scoring.prompt}
           lastPrompt={turn?.lastPrompt}
-          isDisabled={isIdle || scoring.isLocked}
+          isDisabled={isIdle || scoring.arePromptsLocked}
           onChange={scoring.selectPrompt}
         />
         <ActionButtons

@@ -28,13 +28,15 @@ const getDefaultPrompt = turn => {
 
 /**
  * Scores `turn` with the selected prompt, and undoes the last trial. On mount, each score and `lockScoring()`,
- * `isLocked` holds briefly for the instructor's controls, and `areOptionsLocked` longer for the child's options.
+ * `isLocked` holds briefly for the score buttons, and `areOptionsLocked` longer for the child's options.
+ * `arePromptsLocked` skips scores, whose second tap cannot land on a prompt.
  */
 export const useScoring = (turn, showConfirmation) => {
   const [runRecord, isRecording] = useCommand(recordTrial);
   const [runUndo, isUndoing] = useCommand(undoTrial);
   const [isDebouncing, lockControls] = useLock(DOUBLE_TAP_LOCK_MS);
   const [areOptionsDebouncing, lockOptions] = useLock(OPTION_LOCK_MS);
+  const [arePromptsLocked, lockPrompts] = useLock(DOUBLE_TAP_LOCK_MS);
   const [selection, setSelection] = useState(null);
   const [lastTrial, setLastTrial] = useState(null);
   const prompt =
@@ -49,10 +51,12 @@ export const useScoring = (turn, showConfirmation) => {
   const lockScoring = () => {
     lockControls();
     lockOptions();
+    lockPrompts();
   };
 
   const scoreTurn = useLatestCallback(async (result, selectedIndex) => {
-    lockScoring();
+    lockControls();
+    lockOptions();
     const {isSuccess, result: receipt} = await runRecord(
       createTrialFields(turn, {result, prompt, selectedIndex}),
     );
@@ -94,6 +98,7 @@ export const useScoring = (turn, showConfirmation) => {
   return {
     prompt,
     isLocked,
+    arePromptsLocked,
     areOptionsLocked: isLocked || areOptionsDebouncing,
     undoDeadlineMs: lastTrial?.undoDeadlineMs ?? 0,
     lockScoring,

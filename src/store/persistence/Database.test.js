@@ -44,6 +44,30 @@ describe('a transaction', () => {
     );
   });
 
+  it('reads nothing to add a trial to the day last edited', async () => {
+    const {storage, save} = await openDatabase();
+    await save('trial', TRIAL);
+    const getMany = jest.spyOn(storage, 'getMany');
+    await save('trial', {...TRIAL, id: 'next'});
+    expect(getMany).not.toHaveBeenCalled();
+  });
+
+  it('keeps a pulled trial of the day last edited', async () => {
+    const {run, save, readTrials} = await openDatabase();
+    const trial = await save('trial', TRIAL);
+    await run(transaction =>
+      transaction.applyRemoteChange(
+        createUpsertChange('trial', {...trial, id: 'pulled'}),
+      ),
+    );
+    await save('trial', {...TRIAL, id: 'next'});
+    expect((await readTrials()).map(({id}) => id)).toEqual([
+      'trial',
+      'pulled',
+      'next',
+    ]);
+  });
+
   it('keeps every trial when writes overlap', async () => {
     const {save, readTrials} = await openDatabase();
     await Promise.all(['a', 'b', 'c'].map(id => save('trial', {...TRIAL, id})));
@@ -67,8 +91,9 @@ describe('a transaction', () => {
   });
 
   it('does not overwrite a day that it failed to read', async () => {
-    const {storage, save, readTrials} = await openDatabase();
-    await save('trial', TRIAL);
+    const {storage, save: saveBeforeRelaunch} = await openDatabase();
+    await saveBeforeRelaunch('trial', TRIAL);
+    const {save, readTrials} = await openDatabase(storage);
     jest.spyOn(storage, 'getMany').mockResolvedValueOnce({});
     await expect(save('trial', {...TRIAL, id: 'next'})).rejects.toThrow(
       'no value for existing key',

@@ -5,13 +5,15 @@ import {getDayKey, getKeyParts, getRecordKey, getTombstoneKey} from './keys';
 
 /**
  * The committed state of one account. Records and device-only values stay in memory, and so do the
- * aggregates of the child last read. Days are read from storage on demand.
+ * aggregates of the child last read and the day last edited here, so that a tap writes without reading first.
+ * Other days are read from storage on demand.
  */
 export class Snapshot {
   records = Object.fromEntries(RECORD_ENTITIES.map(entity => [entity, {}]));
   values = {};
   #storage;
   #aggregateCache = {childId: null, aggregates: []};
+  #lastEditedDay = null;
 
   static async load(storage) {
     const snapshot = new Snapshot(storage);
@@ -36,7 +38,14 @@ export class Snapshot {
   }
 
   async readDay(childId, localDate) {
-    const day = await this.#storage.read(getDayKey(childId, localDate));
+    const key = getDayKey(childId, localDate);
+    if (
+      this.#isLastEditedDay({childId, localDate}) &&
+      this.#storage.hasKey(key)
+    ) {
+      return this.#lastEditedDay;
+    }
+    const day = await this.#storage.read(key);
     return Object.freeze(day ?? createEmptyDay(childId, localDate));
   }
 
@@ -60,11 +69,16 @@ export class Snapshot {
     return (await this.#storage.readMany(keys)).flat();
   }
 
-  applyChangeSet({records, values, aggregates}) {
+  applyChangeSet({records, values, days, aggregates, outboxChanges}) {
     for (const entity of RECORD_ENTITIES) {
       Object.assign(this.records[entity], records[entity]);
     }
     Object.assign(this.values, values);
+    for (const day of days) {
+      if (outboxChanges.length > 0 || this.#isLastEditedDay(day)) {
+        this.#lastEditedDay = day;
+      }
+    }
     const cache = this.#aggregateCache;
     const changedAggregates = aggregates.filter(
       ({childId}) => childId === cache.childId,
@@ -102,5 +116,12 @@ export class Snapshot {
     return this.#storage
       .listKeys('tombstone', '/child/')
       .map(key => getKeyParts(key)[1]);
+  }
+
+  #isLastEditedDay({childId, localDate}) {
+    return (
+      this.#lastEditedDay?.childId === childId &&
+      this.#lastEditedDay.localDate === localDate
+    );
   }
 }
