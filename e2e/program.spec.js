@@ -62,12 +62,16 @@ test('a dragged card keeps its position after a reload', async ({
   const row = await getNamedButton(page, 'Cow').boundingBox();
   const handle = {x: row.x - 20, y: row.y + row.height / 2};
 
-  await page.mouse.move(handle.x, handle.y);
-  await page.mouse.down();
-  await page.mouse.move(handle.x, handle.y + 2.2 * row.height, {steps: 30});
-  await expect
-    .poll(() => getTop(getNamedButton(page, 'Pig')))
-    .toBeLessThan(row.y + 5);
+  // The sortable grid ignores a press in its first 100 ms, and gives no sign when that ends.
+  await expect(async () => {
+    await page.mouse.up();
+    await page.mouse.move(handle.x, handle.y);
+    await page.mouse.down();
+    await page.mouse.move(handle.x, handle.y + 2.2 * row.height, {steps: 30});
+    await expect
+      .poll(() => getTop(getNamedButton(page, 'Pig')))
+      .toBeLessThan(row.y + 5);
+  }).toPass({timeout: 60000});
   await page.mouse.up();
   await openCardMenu(page, 'Cow');
   await expect(page.getByText('Card 3 of 10')).toBeVisible();

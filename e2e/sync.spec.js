@@ -150,7 +150,6 @@ test('deleting the account erases both devices', async ({
   await getButton(page, 'Delete everything').click();
   await expect(getButton(page, 'Send code')).toBeVisible();
 
-  await secondDevice.reload();
   for (const device of [page, secondDevice]) {
     await expect(device.getByText('Your account was deleted')).toBeVisible();
     expect(await readStoredKeys(device, 'record/')).toEqual([]);

@@ -51,6 +51,8 @@ export const CardList = ({items, isSortable, header, onOpen}) => {
         sortEnabled={isSortable}
         scrollableRef={scrollRef}
         dragActivationDelay={0}
+        // Only the handle starts a drag, so a fast first movement must not cancel it.
+        dragActivationFailOffset={Infinity}
         activeItemScale={1.02}
         inactiveItemOpacity={1}
         itemEntering={null}
