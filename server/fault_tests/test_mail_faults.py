@@ -28,11 +28,21 @@ def pull_report(device):
     return report["payload"]
 
 
+def wait_for_report_field(device, field, expected_value):
+    """A pull omits a record that the worker rewrites meanwhile, and the next pull has it."""
+
+    def has_expected_value():
+        reports = device.pull_records("reportSend")
+        return [report["payload"][field] for report in reports] == [expected_value]
+
+    wait_until(has_expected_value, timeout_sec=120)
+
+
 def run_scheduled_delivery(deployment, device):
     """Skip the backoff or the lease, and wait until the scheduler has had the report sent."""
     deployment.execute_sql("UPDATE report_delivery SET next_attempt_at = now()")
     deployment.start_scheduler()
-    wait_until(lambda: pull_report(device)["status"] == "sent", timeout_sec=120)
+    wait_for_report_field(device, "status", "sent")
 
 
 def test_worker_killed_mid_send(deployment, device, trials):
@@ -67,7 +77,7 @@ def test_smtp_down(deployment, device, trials):
         lambda: device.sign_in(deployment.mailbox, "a@example.com")
     )
     request_report(device)
-    wait_until(lambda: pull_report(device)["lastError"] == "mail_unavailable")
+    wait_for_report_field(device, "lastError", "mail_unavailable")
     deployment.start_smtp()
     run_scheduled_delivery(deployment, device)
 
