@@ -5,6 +5,7 @@ import {useForm} from 'react-hook-form';
 import {Button} from '~/common/Button/Button';
 import {TextField} from '~/common/Field/TextField';
 import {Dialog} from '~/common/Overlay/Dialog';
+import {useDiscardGuard} from '~/common/Overlay/useDiscardGuard';
 import {useCommand} from '~/hooks/useCommand';
 import {t} from '~/localization';
 import {importWebImage} from '~/store/media/mediaSlice';
@@ -21,6 +22,10 @@ export const WebAddressDialog = ({ownerId, onSelect, onClose}) => {
   const [error, setError] = useState(null);
   const [imageKey, setImageKey] = useState(null);
   const [runImport, isImporting] = useCommand(importWebImage, setError);
+  const {requestClose, discardDialog} = useDiscardGuard(
+    form.formState.isDirty,
+    onClose,
+  );
 
   useEffect(() => {
     if (imageKey) {
@@ -40,7 +45,7 @@ export const WebAddressDialog = ({ownerId, onSelect, onClose}) => {
     <Dialog
       title={t('pictures.web.title')}
       maxWidth={520}
-      onClose={onClose}
+      onClose={requestClose}
       footer={
         <Button
           variant="primary"
@@ -64,6 +69,7 @@ export const WebAddressDialog = ({ownerId, onSelect, onClose}) => {
         onSubmitEditing={submitAddress}
       />
       {error && <ImportFailure code={error.code} />}
+      {discardDialog}
     </Dialog>
   );
 };

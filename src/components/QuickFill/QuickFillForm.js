@@ -1,4 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
+import {useEffect} from 'react';
 import {useController, useForm} from 'react-hook-form';
 import {View} from 'react-native';
 import {z} from 'zod';
@@ -24,13 +25,17 @@ const createSchema = takenItems =>
     ),
   });
 
-/** One line of text with its button. `onSubmit(text)` resolves to {isSuccess}. The text must differ from `takenItems`. */
+/**
+ * One line of text with its button. `onSubmit(text)` resolves to {isSuccess}. The text must differ from `takenItems`.
+ * `registerDirtyForm` comes from the sheet's `useDirtyForms`.
+ */
 export const QuickFillForm = ({
   label,
   submitLabel,
   initialText = '',
   takenItems = [],
   autoFocus,
+  registerDirtyForm,
   onSubmit,
   children,
 }) => {
@@ -39,6 +44,13 @@ export const QuickFillForm = ({
     defaultValues: {text: initialText},
   });
   const {field, fieldState} = useController({control, name: 'text'});
+  const {isDirty} = fieldState;
+
+  useEffect(
+    () => (isDirty ? registerDirtyForm() : undefined),
+    [isDirty, registerDirtyForm],
+  );
+
   const submitForm = handleSubmit(async ({text}) => {
     if ((await onSubmit(text)).isSuccess) {
       reset();

@@ -17,7 +17,7 @@ import {
 import {QuickFillForm} from './QuickFillForm';
 import {styles} from './styles';
 
-export const QuickFillRow = ({item, otherItems}) => {
+export const QuickFillRow = ({item, otherItems, registerDirtyForm}) => {
   const [mode, setMode] = useState('viewing');
   const [renameItem] = useCommand(renameQuickFillItem);
 
@@ -38,6 +38,7 @@ export const QuickFillRow = ({item, otherItems}) => {
           submitLabel={t('common.save')}
           initialText={item.text}
           takenItems={otherItems}
+          registerDirtyForm={registerDirtyForm}
           onSubmit={saveText}>
           <IconButton
             icon={X}
