@@ -10,10 +10,12 @@ import {
 import {Heading} from '~/common/Text/Text';
 import {useCommand} from '~/hooks/useCommand';
 import {t} from '~/localization';
+import {selectFailedUploads} from '~/store/media/mediaSelectors';
 import {selectSyncErrors} from '~/store/sync/syncSelectors';
 import {retrySyncErrors} from '~/store/sync/syncSlice';
 
 import {DiscardChangeDialog} from './DiscardChangeDialog';
+import {FailedUploadTile} from './FailedUploadTile';
 import {styles} from './styles';
 import {SyncErrorTile} from './SyncErrorTile';
 import {SyncSummary} from './SyncSummary';
@@ -37,6 +39,21 @@ const ErrorListHeader = ({syncErrors}) => {
   );
 };
 
+const FailedUploads = () => {
+  const uploads = useSelector(selectFailedUploads);
+  if (uploads.length === 0) {
+    return null;
+  }
+  return (
+    <View style={styles.uploads}>
+      <Heading>{t('sync.uploads.title', {count: uploads.length})}</Heading>
+      {uploads.map(upload => (
+        <FailedUploadTile key={upload.id} upload={upload} />
+      ))}
+    </View>
+  );
+};
+
 export const SyncStatus = ({navigation}) => {
   const contentStyle = useColumnContentStyle();
   const syncErrors = useSelector(selectSyncErrors);
@@ -49,6 +66,7 @@ export const SyncStatus = ({navigation}) => {
         ListHeaderComponent={
           <>
             <SyncSummary />
+            <FailedUploads />
             {syncErrors.length > 0 && (
               <ErrorListHeader syncErrors={syncErrors} />
             )}

@@ -11,7 +11,9 @@ import {t} from '~/localization';
 import {
   selectOutboxEntryCount,
   selectPullProgress,
+  selectSyncErrors,
   selectSyncFailureReason,
+  selectSyncStatus,
 } from '~/store/sync/syncSelectors';
 import {syncNow} from '~/store/sync/syncSlice';
 import {colors} from '~/theme';
@@ -23,9 +25,19 @@ import {useSyncStatus} from './useSyncStatus';
 
 const showSyncError = () => showErrorToast(t('sync.syncFailed'));
 
+const selectSummaryKey = state => {
+  const status = selectSyncStatus(state);
+  const hasOnlyFailedUploads =
+    status === 'problems' && selectSyncErrors(state).length === 0;
+  return (
+    selectSyncFailureReason(state) ??
+    (hasOnlyFailedUploads ? 'failed_uploads' : status)
+  );
+};
+
 export const SyncSummary = () => {
-  const {status, icon, tone} = useSyncStatus();
-  const summaryKey = useSelector(selectSyncFailureReason) ?? status;
+  const {icon, tone} = useSyncStatus();
+  const summaryKey = useSelector(selectSummaryKey);
   const outboxEntryCount = useSelector(selectOutboxEntryCount);
   const progress = useSelector(selectPullProgress);
   const [runSync, isSyncing] = useCommand(syncNow, showSyncError);

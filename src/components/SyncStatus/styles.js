@@ -27,6 +27,7 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
+  uploads: {marginTop: spacing.xl, gap: spacing.lg},
   errorText: {gap: spacing.xs},
   actions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
   action: {flexGrow: 1},

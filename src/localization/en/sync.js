@@ -48,6 +48,30 @@ export const sync = {
       message:
         'They’re only on this device for now. Retry each one, fix it where you entered it, or discard it.',
     },
+    failed_uploads: {
+      title: 'Some pictures are only on this device',
+      message:
+        'They still show here, but not on your other devices. Your other records sync as usual.',
+    },
+  },
+  uploads: {
+    title_one: '1 picture wasn’t sent',
+    title_other: '{{count, number}} pictures weren’t sent',
+    names: {
+      card: 'Picture on {{name}}’s card “{{label}}”',
+      child: '{{name}}’s photo',
+    },
+    causes: {
+      image_too_large:
+        'It’s too large to send. Replace it with a smaller one, or remove it.',
+      too_many_pixels:
+        'It has too many pixels. Replace it with a smaller one, or remove it.',
+      repeated_failure:
+        'Sending it keeps failing, and we’ll keep trying. Try another network, or replace it.',
+      other:
+        'Its file is damaged or can’t be read. Add the picture again, or remove it.',
+    },
+    edit: {card: 'Edit card', child: 'Edit profile'},
   },
   download: {
     title: 'Getting your records',

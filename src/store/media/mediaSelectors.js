@@ -2,11 +2,12 @@ import {createSelector} from '@reduxjs/toolkit';
 
 import librarySources from '~/assets/library/imageSources';
 import {getLibraryImageName} from '~/services/imageKeys';
+import {getCardImageKeys} from '~/services/program';
 import {selectRecordsById} from '~/store/records/recordsSelectors';
 import {selectValue} from '~/store/values/valuesSlice';
 
 import {UNVERIFIED_IMAGE_IDS_KEY} from './imageOperations';
-import {selectImageSources} from './mediaSlice';
+import {selectImageSources, selectUploadErrorCodes} from './mediaSlice';
 
 const selectImagesById = state => selectRecordsById(state, 'image');
 
@@ -23,6 +24,37 @@ export const selectPendingUploads = createSelector(
     Object.values(imagesById).filter(
       image => image.storageKey === null && image.id in sources,
     ),
+);
+
+/** Selects the number of pending uploads that have no reported failure. */
+export const selectActiveUploadCount = createSelector(
+  [selectPendingUploads, selectUploadErrorCodes],
+  (images, errorCodes) => images.filter(({id}) => !(id in errorCodes)).length,
+);
+
+/**
+ * Selects {id, code, child, card} for each failed upload. `card` is undefined for a child's photo.
+ * An image that its card or child no longer references is omitted.
+ */
+export const selectFailedUploads = createSelector(
+  [
+    selectPendingUploads,
+    selectUploadErrorCodes,
+    state => selectRecordsById(state, 'child'),
+    state => selectRecordsById(state, 'card'),
+  ],
+  (images, errorCodes, childrenById, cardsById) =>
+    images
+      .filter(({id}) => id in errorCodes)
+      .map(({id, childId}) => ({
+        id,
+        code: errorCodes[id],
+        child: childrenById[childId],
+        card: Object.values(cardsById).find(
+          card => !card.archivedAt && getCardImageKeys(card).includes(id),
+        ),
+      }))
+      .filter(({id, child, card}) => child && (card || child.photoKey === id)),
 );
 
 /** Selects the images whose file is on the server and not on this device. */

@@ -22,6 +22,8 @@ export const mediaSlice = createSlice({
     sources: {},
     /** The {ownerId, image} of each image that an open form has imported, by image id. */
     drafts: {},
+    /** The error code of each upload that retries are unlikely to complete, by image id. */
+    uploadErrorCodes: {},
   },
   reducers: {
     filesIndexed: (state, {payload}) => {
@@ -39,14 +41,28 @@ export const mediaSlice = createSlice({
     draftsReleased: (state, {payload: ownerId}) => {
       state.drafts = omitBy(state.drafts, {ownerId});
     },
+    uploadFailed: (state, {payload: {id, code}}) => {
+      state.uploadErrorCodes[id] = code;
+    },
+    uploadSucceeded: (state, {payload: id}) => {
+      delete state.uploadErrorCodes[id];
+    },
   },
   selectors: {
     selectImageSources: state => state.sources,
     selectImageDrafts: state => state.drafts,
+    selectUploadErrorCodes: state => state.uploadErrorCodes,
   },
 });
 
-export const {filesIndexed, fileStored, fileRemoved, draftsReleased} =
-  mediaSlice.actions;
+export const {
+  filesIndexed,
+  fileStored,
+  fileRemoved,
+  draftsReleased,
+  uploadFailed,
+  uploadSucceeded,
+} = mediaSlice.actions;
 
-export const {selectImageSources, selectImageDrafts} = mediaSlice.selectors;
+export const {selectImageSources, selectImageDrafts, selectUploadErrorCodes} =
+  mediaSlice.selectors;

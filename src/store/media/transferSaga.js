@@ -1,5 +1,5 @@
 import sortBy from 'lodash/sortBy';
-import {call, delay, getContext, select, take} from 'redux-saga/effects';
+import {call, delay, getContext, put, select, take} from 'redux-saga/effects';
 
 import {checkImageExists, postImage} from '~/http/mediaApi';
 import {getChangeKey} from '~/store/persistence/entities';
@@ -13,6 +13,13 @@ import {
   selectPendingUploads,
   selectPendingVerifications,
 } from './mediaSelectors';
+import {uploadFailed, uploadSucceeded} from './mediaSlice';
+
+const PAYLOAD_TOO_LARGE_STATUS = 413;
+const INVALID_FILE_STATUS = 422;
+
+/** Each attempt follows a successful sync, so further failures are not caused by a lost connection. */
+const MAX_UNREPORTED_FAILURE_COUNT = 2;
 
 function* uploadImage({id}) {
   const {files} = yield getContext('platform');
@@ -26,6 +33,21 @@ function* uploadImage({id}) {
     filePart,
   );
   yield call(runTransaction, storeUploadResult, {id, storageKey});
+  yield put(uploadSucceeded(id));
+}
+
+/** Reports a rejected file at once and any other error once it repeats. A rate limit ends without user action. */
+function* reportUploadFailure({id}, error, failureCount) {
+  if (error.status === PAYLOAD_TOO_LARGE_STATUS) {
+    yield put(uploadFailed({id, code: 'image_too_large'}));
+  } else if (error.status === INVALID_FILE_STATUS) {
+    yield put(uploadFailed({id, code: error.code}));
+  } else if (
+    failureCount > MAX_UNREPORTED_FAILURE_COUNT &&
+    !error.retryAfterSec
+  ) {
+    yield put(uploadFailed({id, code: 'repeated_failure'}));
+  }
 }
 
 /** The server keeps a file only while a record references it, so the lookup waits until the record is pushed. */
@@ -45,7 +67,11 @@ function* verifyImage({id, storageKey}) {
 }
 
 export const TRANSFER_QUEUES = [
-  {selectImages: selectPendingUploads, transferImage: uploadImage},
+  {
+    selectImages: selectPendingUploads,
+    transferImage: uploadImage,
+    reportFailure: reportUploadFailure,
+  },
   {selectImages: selectPendingDownloads, transferImage: downloadFile},
   {selectImages: selectPendingVerifications, transferImage: verifyImage},
 ];
@@ -57,7 +83,7 @@ const getTransferKey = image => `${image.id}/${image.storageKey}`;
  * Transfers each image that is not backing off, those with the fewest failures first, so that none blocks the rest.
  * `failures` maps transfer keys to {count, retryAt}.
  */
-function* runPass({selectImages, transferImage}, failures) {
+function* runPass({selectImages, transferImage, reportFailure}, failures) {
   const getFailure = image =>
     failures.get(getTransferKey(image)) ?? {count: 0, retryAt: 0};
   const dueImages = (yield select(selectImages)).filter(
@@ -74,6 +100,9 @@ function* runPass({selectImages, transferImage}, failures) {
         count,
         retryAt: isRefusal ? Date.now() + getBackoffDelayMs(count) : 0,
       });
+      if (reportFailure) {
+        yield call(reportFailure, image, error, count);
+      }
       // Without a response, or with Retry-After, the remaining transfers would fail too.
       if (!isRefusal) {
         yield delay((error.retryAfterSec ?? 0) * 1000);

@@ -1,10 +1,12 @@
 import {archiveCard} from '~/store/program/programActions';
+import {selectSyncStatus, selectUnsentCount} from '~/store/sync/syncSelectors';
 import {selectValue} from '~/store/values/valuesSlice';
 import {
   addCardPhoto,
   createMediaServer,
   getImagePath,
   importPhoto,
+  saveCardImage,
   startMediaDevice,
   waitForFile,
   waitForStorageKey,
@@ -13,7 +15,7 @@ import {waitForState} from '~testing/startApp';
 import {CARD, PROGRAM} from '~testing/teaching';
 
 import {UNVERIFIED_IMAGE_IDS_KEY} from './imageOperations';
-import {selectImageSource} from './mediaSelectors';
+import {selectFailedUploads, selectImageSource} from './mediaSelectors';
 import {saveCardWithImages} from './mediaSlice';
 
 let server;
@@ -153,6 +155,89 @@ describe('an upload', () => {
     await waitForStorageKey(device, imageId, 'key-2');
 
     expect([...server.storageKeys]).toEqual(['key-2']);
+  });
+});
+
+describe('a failing upload', () => {
+  const failUploads = getResponse => {
+    device.network.intercept = ({route}, handle) =>
+      route === 'POST /media' ? getResponse() : handle();
+  };
+
+  /** Runs `attemptCount` syncs, each followed by the upload pass and its longest possible backoff. */
+  const runAttempts = async attemptCount => {
+    for (let index = 0; index < attemptCount; index += 1) {
+      await device.sync();
+      await jest.advanceTimersByTimeAsync(10_000);
+    }
+  };
+
+  const rejectFile = () => ({
+    status: 422,
+    data: {error: {code: 'corrupt_image'}},
+  });
+
+  beforeEach(() => {
+    jest.useFakeTimers();
+  });
+
+  afterEach(() => {
+    jest.useRealTimers();
+  });
+
+  it.each([
+    ['corrupt_image', 1, rejectFile],
+    ['image_too_large', 1, () => ({status: 413})],
+    ['repeated_failure', 3, () => ({status: 500})],
+    ['repeated_failure', 3, () => Promise.reject(new Error('Timeout'))],
+  ])(
+    'is reported as %s after %i attempts',
+    async (code, attemptCount, getResponse) => {
+      failUploads(getResponse);
+      const id = await addCardPhoto(device);
+
+      await runAttempts(attemptCount);
+
+      expect(device.select(selectFailedUploads)).toMatchObject([
+        {id, code, card: {id: CARD.id}},
+      ]);
+      expect(device.select(selectSyncStatus)).toBe('problems');
+    },
+  );
+
+  it.each([
+    ['one server error', 1, {status: 500}],
+    ['a rate limit', 4, {status: 429, headers: {'retry-after': '1'}}],
+  ])('is not reported after %s', async (_name, attemptCount, response) => {
+    failUploads(() => response);
+    await addCardPhoto(device);
+
+    await runAttempts(attemptCount);
+
+    expect(device.select(selectSyncStatus)).toBe('syncing');
+  });
+
+  it('is cleared when a retry succeeds', async () => {
+    failUploads(rejectFile);
+    await addCardPhoto(device);
+    await runAttempts(1);
+
+    device.network.intercept = (_request, handle) => handle();
+    await runAttempts(2);
+
+    expect(device.select(selectSyncStatus)).toBe('synced');
+  });
+
+  it('is cleared when its picture is replaced', async () => {
+    failUploads(rejectFile);
+    await addCardPhoto(device);
+    await runAttempts(1);
+
+    await saveCardImage(device, 'library:cow_noto');
+    await runAttempts(1);
+
+    expect(device.select(selectSyncStatus)).toBe('synced');
+    expect(device.select(selectUnsentCount)).toBe(0);
   });
 });
 

@@ -1,6 +1,9 @@
 import {createSelector} from '@reduxjs/toolkit';
 
-import {selectPendingUploads} from '~/store/media/mediaSelectors';
+import {
+  selectActiveUploadCount,
+  selectFailedUploads,
+} from '~/store/media/mediaSelectors';
 import {filterValuesByPrefix} from '~/store/persistence/keys';
 import {selectQueuedRequests} from '~/store/reports/reportsSelectors';
 import {selectValue} from '~/store/values/valuesSlice';
@@ -37,7 +40,8 @@ export const selectSyncErrors = createSelector(
 export const selectUnsentCount = state =>
   selectOutboxEntryCount(state) +
   selectSyncErrors(state).length +
-  selectPendingUploads(state).length +
+  selectActiveUploadCount(state) +
+  selectFailedUploads(state).length +
   selectQueuedRequests(state).length;
 
 /** Selects `problems`, `offline`, `syncing` or `synced`. */
@@ -45,6 +49,7 @@ export const selectSyncStatus = state => {
   const reason = selectSyncFailureReason(state);
   if (
     selectSyncErrors(state).length > 0 ||
+    selectFailedUploads(state).length > 0 ||
     ['request_refused', 'storage'].includes(reason)
   ) {
     return 'problems';
@@ -53,7 +58,6 @@ export const selectSyncStatus = state => {
     return 'offline';
   }
   const {hasSucceeded, outboxEntryCount, pullProgress} = state.sync;
-  const isSending =
-    outboxEntryCount > 0 || selectPendingUploads(state).length > 0;
+  const isSending = outboxEntryCount > 0 || selectActiveUploadCount(state) > 0;
   return hasSucceeded && !isSending && !pullProgress ? 'synced' : 'syncing';
 };
