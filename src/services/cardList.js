@@ -1,6 +1,6 @@
 import uniqBy from 'lodash/uniqBy';
 
-import {normalizeText} from '~/utils/text';
+import {foldText, normalizeText} from '~/utils/text';
 
 import {findLibraryImageKeys} from './library';
 
@@ -15,11 +15,9 @@ const LEADING_ARTICLE = /^(?:the|an?) /i;
 const SENTENCE_CASE = /^\p{Lu}\p{Ll}\P{Lu}*$/u;
 const MAX_PICTURE_COUNT = 3;
 
-/** Case matters only in text that the child reads, where "A" and "a" are two cards. */
+/** Case and accents matter only in text that the child reads, where "A" and "a" are two cards. */
 const getLineKey = (text, lineType) =>
-  lineType === 'displayText'
-    ? normalizeText(text)
-    : normalizeText(text).toLowerCase();
+  lineType === 'displayText' ? normalizeText(text) : foldText(text);
 
 /** Returns {lineNumber, text} for each distinct line of `listText` that has content, without its bullet or number. */
 export const splitListLines = (listText, lineType) =>
@@ -75,5 +73,26 @@ export const createCardFromLine = (
     displayText: lineType === 'displayText' ? text : null,
     imageKey: imageKeys[0] ?? null,
     extraImageKeys: imageKeys.slice(1, MAX_PICTURE_COUNT),
+  };
+};
+
+const COMPARED_FIELDS = {
+  answer: ['targetResponse'],
+  displayText: ['displayText'],
+  instruction: ['sdText', 'targetResponse'],
+};
+
+/** Returns a predicate that tells whether one of `existingCards` has every text that a card took from its line. */
+export const createDuplicatePredicate = (existingCards, lineType) => {
+  const getKeys = card =>
+    COMPARED_FIELDS[lineType].map(field =>
+      getLineKey(card[field] ?? '', lineType),
+    );
+  const existingKeyLists = existingCards.map(getKeys);
+  return card => {
+    const keys = getKeys(card);
+    return existingKeyLists.some(existingKeys =>
+      keys.every((key, index) => key === '' || key === existingKeys[index]),
+    );
   };
 };

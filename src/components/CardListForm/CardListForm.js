@@ -1,4 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
+import CopyCheck from 'lucide-react-native/icons/copy-check';
 import {useDeferredValue, useMemo} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useSelector} from 'react-redux';
@@ -8,13 +9,14 @@ import {ChipField} from '~/common/Field/ChipField';
 import {SwitchField} from '~/common/Field/SwitchField';
 import {TextField} from '~/common/Field/TextField';
 import {FormScreen} from '~/common/FormScreen/FormScreen';
+import {Notice} from '~/common/Notice/Notice';
 import {Text} from '~/common/Text/Text';
 import {Tile} from '~/common/Tile/Tile';
 import {useCommand} from '~/hooks/useCommand';
 import {useProgram} from '~/hooks/useProgram';
 import {t} from '~/localization';
 import {LINE_TYPES} from '~/services/cardList';
-import {findProgramEntry} from '~/services/program';
+import {findProgramEntry, getCardLabel} from '~/services/program';
 import {addCards} from '~/store/program/programActions';
 import {selectRecord} from '~/store/records/recordsSelectors';
 import {showToast} from '~/utils/toast';
@@ -31,8 +33,8 @@ const LINE_TYPE_OPTIONS = LINE_TYPES.map(value => ({
 
 const Preview = ({control, schema, isFaceExpected}) => {
   const values = useDeferredValue(useWatch({control}));
-  const cards = useMemo(
-    () => schema.safeParse(values).data?.cards,
+  const {cards, duplicateCards} = useMemo(
+    () => schema.safeParse(values).data ?? {},
     [schema, values],
   );
   if (!cards) {
@@ -41,6 +43,13 @@ const Preview = ({control, schema, isFaceExpected}) => {
   const hiddenCount = cards.length - MAX_PREVIEW_COUNT;
   return (
     <Tile title={t('cardListForm.preview', {count: cards.length})}>
+      {duplicateCards.length > 0 && (
+        <Notice
+          icon={CopyCheck}
+          title={t('cardListForm.duplicates', {count: duplicateCards.length})}
+          message={duplicateCards.map(getCardLabel).join(', ')}
+        />
+      )}
       <CardPreviewList
         cards={cards.slice(0, MAX_PREVIEW_COUNT)}
         isFaceExpected={isFaceExpected}
@@ -59,8 +68,11 @@ export const CardListForm = ({route}) => {
   const {skillId} = route.params;
   const skill = useSelector(state => selectRecord(state, 'skill', skillId));
   const entry = findProgramEntry(useProgram(), skillId);
-  const cardCount = entry?.cards.length ?? 0;
-  const schema = useMemo(() => createCardListSchema(cardCount), [cardCount]);
+  const existingCards = entry?.cards;
+  const schema = useMemo(
+    () => createCardListSchema(existingCards ?? []),
+    [existingCards],
+  );
   const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: getCardListFormValues(skill),
@@ -69,10 +81,15 @@ export const CardListForm = ({route}) => {
   const {control} = form;
   const lineType = useWatch({control, name: 'lineType'});
 
-  const saveCards = async ({cards}) => {
+  const saveCards = async ({cards, duplicateCards}) => {
     const outcome = await storeCards({skillId, cards});
     if (outcome.isSuccess) {
-      showToast(t('cardListForm.added', {count: cards.length}));
+      showToast(
+        t('cardListForm.outcome', {
+          added: t('cardListForm.added', {count: cards.length}),
+          count: duplicateCards.length,
+        }),
+      );
     }
     return outcome;
   };

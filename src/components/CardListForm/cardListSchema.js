@@ -1,8 +1,10 @@
+import partition from 'lodash/partition';
 import {z} from 'zod';
 
 import {t} from '~/localization';
 import {
   createCardFromLine,
+  createDuplicatePredicate,
   LINE_TYPES,
   splitListLines,
 } from '~/services/cardList';
@@ -25,7 +27,7 @@ const findLineCountError = (lineCount, existingCardCount) => {
   const max = MAX_CARDS_PER_SKILL;
   const freeCount = Math.max(0, max - existingCardCount);
   if (lineCount === 0) {
-    return t('cardListForm.listRequired');
+    return t('cardListForm.allDuplicates');
   }
   return lineCount > freeCount
     ? t('cardListForm.tooManyLines', {max, freeCount, lineCount})
@@ -44,8 +46,8 @@ const findCardError = (card, lineNumber) => {
     : null;
 };
 
-/** Returns a schema that turns the form's values into {cards} for a skill that has `existingCardCount` cards. */
-export const createCardListSchema = existingCardCount =>
+/** Returns a schema that turns the form's values into {cards, duplicateCards}. The latter match one of `existingCards`. */
+export const createCardListSchema = existingCards =>
   z
     .object({
       lineType: z.enum(LINE_TYPES),
@@ -64,15 +66,28 @@ export const createCardListSchema = existingCardCount =>
         return rejectField('instruction', instructionError);
       }
       const lines = splitListLines(values.list, values.lineType);
-      const countError = findLineCountError(lines.length, existingCardCount);
-      if (countError) {
-        return rejectField('list', countError);
+      if (lines.length === 0) {
+        return rejectField('list', t('cardListForm.listRequired'));
       }
-      const cards = lines.map(({text}) => createCardFromLine(text, values));
-      const cardError = cards
-        .map((card, index) => findCardError(card, lines[index].lineNumber))
-        .find(Boolean);
-      return cardError ? rejectField('list', cardError) : {cards};
+      if (lines.length > MAX_CARDS_PER_SKILL) {
+        return rejectField(
+          'list',
+          findLineCountError(lines.length, existingCards.length),
+        );
+      }
+      const lineCards = lines.map(({text}) => createCardFromLine(text, values));
+      const [duplicateCards, cards] = partition(
+        lineCards,
+        createDuplicatePredicate(existingCards, values.lineType),
+      );
+      const listError =
+        lineCards
+          .map((card, index) => findCardError(card, lines[index].lineNumber))
+          .find(Boolean) ??
+        findLineCountError(cards.length, existingCards.length);
+      return listError
+        ? rejectField('list', listError)
+        : {cards, duplicateCards};
     });
 
 export const getCardListFormValues = ({presentation}) => ({

@@ -1,7 +1,9 @@
+import {createCard} from '~testing/factories';
+
 import {createCardListSchema} from './cardListSchema';
 
-const parseList = (values, existingCardCount = 0) =>
-  createCardListSchema(existingCardCount).safeParse({
+const parseList = (values, existingCards = []) =>
+  createCardListSchema(existingCards).safeParse({
     lineType: 'answer',
     instruction: 'What is it?',
     hasPictures: false,
@@ -98,7 +100,43 @@ test.each([
 });
 
 test('refuses more lines than the skill has room for', () => {
-  expect(parseList({list: 'a\nb\nc'}, 298).error.issues[0].message).toBe(
+  expect(
+    parseList({list: 'a\nb\nc'}, Array(298).fill(createCard())).error.issues[0]
+      .message,
+  ).toBe(
     'A skill holds up to 300 cards, so this one has room for 2 more. This list has 3.',
   );
+});
+
+describe('a line that matches an existing card', () => {
+  const existingCards = [
+    createCard({targetResponse: 'Crème brûlée'}),
+    createCard({targetResponse: 'A', displayText: 'A'}),
+    createCard({sdText: 'Clap', targetResponse: 'Claps'}),
+  ];
+
+  test.each([
+    ['answer', ' CREME   brulee\nPig', 'Pig'],
+    ['displayText', 'A\na', 'a'],
+    ['instruction', 'clap\nClap | Claps twice', 'Claps twice'],
+  ])('is skipped as %s', (lineType, list, targetResponse) => {
+    expect(parseList({lineType, list}, existingCards).data).toMatchObject({
+      cards: [{targetResponse}],
+      duplicateCards: [{}],
+    });
+  });
+
+  test('is an error when no other line remains', () => {
+    expect(
+      parseList({list: 'claps'}, existingCards).error.issues,
+    ).toMatchObject([
+      {message: 'This skill already has every card in this list.'},
+    ]);
+  });
+
+  test('does not count toward the card limit', () => {
+    expect(
+      parseList({list: 'Cow\nPig'}, Array(299).fill(createCard())).success,
+    ).toBe(true);
+  });
 });

@@ -114,6 +114,22 @@ it('adds a pasted list of cards', async () => {
   expect(await screen.findByText('All 3')).toBeOnTheScreen();
 });
 
+it('reports the pasted cards that it skipped', async () => {
+  await openProgram(PROGRAM);
+  await pressButton('Farm animals');
+  await pressButton('Add a list');
+
+  fireEvent.changeText(
+    screen.getByLabelText('Cards, one on each line'),
+    'Pig\ncow',
+  );
+  await pressButton('Save');
+
+  expect(
+    await screen.findByText('1 card added. Skipped 1 that was already here.'),
+  ).toBeOnTheScreen();
+});
+
 it('shows the rest of a long skill on request', async () => {
   const cards = Array.from({length: 32}, (_card, sortOrder) =>
     createSiblingCard({targetResponse: `Word ${sortOrder + 1}`, sortOrder}),

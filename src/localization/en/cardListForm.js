@@ -7,7 +7,8 @@ export const cardListForm = {
     instruction: 'An instruction',
   },
   list: 'Cards, one on each line',
-  listHint: 'A repeated line makes one card.',
+  listHint:
+    'Repeated lines, and cards that this skill already has, are skipped.',
   lineTypeHints: {
     answer: 'What the child should say or touch.',
     displayText: 'A letter, word or number that the child reads on the card.',
@@ -19,6 +20,7 @@ export const cardListForm = {
     instruction: 'Clap your hands | Claps\nStand up | Stands up',
   },
   listRequired: 'Type or paste at least one line.',
+  allDuplicates: 'This skill already has every card in this list.',
   lineTooLong:
     'Line {{lineNumber}} is too long. Use {{max}} characters or fewer.',
   lineWithoutInstruction:
@@ -39,6 +41,11 @@ export const cardListForm = {
   preview_one: '1 new card',
   preview_other: '{{count}} new cards',
   previewRemainder: 'And {{count}} more',
+  duplicates_one: '1 is already in this skill and will be skipped',
+  duplicates_other: '{{count}} are already in this skill and will be skipped',
   added_one: '1 card added',
   added_other: '{{count}} cards added',
+  outcome_zero: '{{added}}',
+  outcome_one: '{{added}}. Skipped 1 that was already here.',
+  outcome_other: '{{added}}. Skipped {{count}} that were already here.',
 };
