@@ -4,11 +4,7 @@ const Papa = require('papaparse');
 const {generateHistory} = require('../dev/demo');
 const {openChild} = require('./steps/children');
 const {getTableValues, openGraphs, readSharedFile} = require('./steps/graphs');
-const {
-  getEmailButton,
-  openReports,
-  readEmailSection,
-} = require('./steps/reports');
+const {emailReport, openReports, readEmailSection} = require('./steps/reports');
 const {getPastDate} = require('./steps/seed');
 const {getButton} = require('./steps/session');
 const {signInToDemo} = require('./steps/sync');
@@ -113,7 +109,7 @@ test('a month has the same numbers everywhere', async ({page, email}) => {
       .getByRole('textbox', {name: 'Report recipients'})
       .fill(recipient);
     await getButton(page, 'Save').click();
-    await getEmailButton(page).click();
+    await emailReport(page);
 
     const lines = readEmailSection(await waitForMessage(recipient), 'TOTALS');
     expect(lines).toEqual([

@@ -1,6 +1,9 @@
+const {format, parseISO} = require('date-fns');
+
 const {getTableValues, openGraphs} = require('./steps/graphs');
 const {
   chooseReportDate,
+  emailReport,
   getEmailButton,
   getEventRows,
   getTotal,
@@ -87,6 +90,29 @@ test('asks for recipients and sends to a pasted list', async ({
   await expect(page.getByText('Sent to 2 people')).toBeVisible();
 });
 
+test('names the date and recipients before sending, and Cancel sends nothing', async ({
+  page,
+  email,
+}) => {
+  const recipient = createUniqueEmail();
+  await openDay(
+    page,
+    email,
+    createDayRecords(1, {reportRecipients: [recipient]}),
+  );
+
+  await getEmailButton(page).click();
+  await expect(page.getByRole('dialog')).toContainText(
+    `Maya’s report for ${format(parseISO(DATE), 'MMM d')}`,
+  );
+  await expect(page.getByRole('dialog')).toContainText(recipient);
+  await getButton(page, 'Cancel').click();
+
+  await expect(
+    page.getByText(`This report goes to ${recipient}.`),
+  ).toBeVisible();
+});
+
 test('Retry sends a refused report', async ({page, email}) => {
   const reportRecipients = [createUniqueEmail()];
   await openDay(page, email, createDayRecords(1, {reportRecipients}));
@@ -95,7 +121,7 @@ test('Retry sends a refused report', async ({page, email}) => {
     route => route.continue({postData: '{}'}),
     {times: 1},
   );
-  await getEmailButton(page).click();
+  await emailReport(page);
   await expect(page.getByText('Not sent')).toBeVisible();
 
   await getButton(page, 'Retry').click();
@@ -115,7 +141,7 @@ test('a day of 1,000 trials renders in part and is emailed whole', async ({
   );
   await expect(getTotal(page, '1,000 Trials in 1 session')).toBeVisible();
 
-  await getEmailButton(page).click();
+  await emailReport(page);
 
   const lines = readEmailSection(
     await waitForMessage(recipient),

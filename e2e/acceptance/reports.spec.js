@@ -1,5 +1,5 @@
 const {
-  getEmailButton,
+  emailReport,
   getEventRows,
   openReports,
   readEmailSection,
@@ -77,7 +77,7 @@ test('acceptance check 10: Offline report', async ({page, email}) => {
   await endSession(page);
   await openReports(page);
 
-  await getEmailButton(page).click();
+  await emailReport(page);
   await expect(page.getByText('Pending send')).toBeVisible();
   expect(await listMessages(recipient)).toEqual([]);
 

@@ -59,6 +59,8 @@ test('Reports and the email', async ({page, email}) => {
   await page.getByRole('button', {name: 'Save', exact: true}).click();
   await goOffline(page);
   await getEmailButton(page).click();
+  await captureScreen(page, 'reports-send');
+  await page.getByRole('button', {name: 'Send', exact: true}).click();
   await page
     .getByRole('button', {name: /\d+ of \d+$/})
     .first()

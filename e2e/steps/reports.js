@@ -1,6 +1,13 @@
 const {expect} = require('../support');
+const {getButton} = require('./session');
 
 const getEmailButton = page => page.getByRole('button', {name: 'Email report'});
+
+/** Sends the shown day's first email to the child's saved recipients. */
+const emailReport = async page => {
+  await getEmailButton(page).click();
+  await getButton(page, 'Send').click();
+};
 
 const openReports = async page => {
   await page.getByRole('tab', {name: 'Reports'}).click();
@@ -29,6 +36,7 @@ const readEmailSection = (message, heading) =>
 
 module.exports = {
   chooseReportDate,
+  emailReport,
   getDateButton,
   getEmailButton,
   getEventRows,

@@ -3,16 +3,18 @@ import {useState} from 'react';
 
 import {Button} from '~/common/Button/Button';
 import {ConfirmDialog} from '~/common/Overlay/ConfirmDialog';
+import {Text} from '~/common/Text/Text';
 import {useChild} from '~/hooks/useChild';
 import {useCommand} from '~/hooks/useCommand';
 import {useLayout} from '~/hooks/useLayout';
 import {t} from '~/localization';
+import {formatLocalDate} from '~/localization/formatDate';
 import {sendReport} from '~/store/reports/reportsActions';
 
 import {RecipientsDialog} from './RecipientsDialog';
 import {styles} from './styles';
 
-/** Queues the email for `date`. It first asks for recipients if there are none, and before sending a second copy. */
+/** Queues the email for `date`. It first asks for confirmation, or for recipients if there are none. */
 export const EmailButton = ({date, reportSend, disabled}) => {
   const {isTablet} = useLayout();
   const child = useChild();
@@ -20,6 +22,7 @@ export const EmailButton = ({date, reportSend, disabled}) => {
   const [dialog, setDialog] = useState(null);
   const closeDialog = () => setDialog(null);
   const queueEmail = () => queueReport({childId: child.id, date});
+  const textValues = {name: child.firstName, date: formatLocalDate(date)};
 
   const requestEmail = () => {
     if (child.reportRecipients.length === 0) {
@@ -27,7 +30,7 @@ export const EmailButton = ({date, reportSend, disabled}) => {
     } else if (reportSend?.status !== 'pending' && reportSend?.sentCount > 0) {
       setDialog('resend');
     } else {
-      queueEmail();
+      setDialog('send');
     }
   };
 
@@ -42,19 +45,27 @@ export const EmailButton = ({date, reportSend, disabled}) => {
         onPress={requestEmail}
       />
       {dialog === 'recipients' && (
-        <RecipientsDialog onSend={queueEmail} onClose={closeDialog} />
+        <RecipientsDialog
+          message={t('reports.email.recipientsMessage', textValues)}
+          onSend={queueEmail}
+          onClose={closeDialog}
+        />
       )}
-      {dialog === 'resend' && (
+      {(dialog === 'send' || dialog === 'resend') && (
         <ConfirmDialog
-          title={t('reports.email.resendTitle')}
-          message={t('reports.email.resendMessage')}
-          confirmLabel={t('reports.email.resend')}
+          title={t(`reports.email.confirmations.${dialog}.title`, textValues)}
+          message={t(
+            `reports.email.confirmations.${dialog}.message`,
+            textValues,
+          )}
+          confirmLabel={t(`reports.email.confirmations.${dialog}.confirm`)}
           onConfirm={() => {
             closeDialog();
             queueEmail();
           }}
-          onCancel={closeDialog}
-        />
+          onCancel={closeDialog}>
+          <Text variant="strong">{child.reportRecipients.join('\n')}</Text>
+        </ConfirmDialog>
       )}
     </>
   );

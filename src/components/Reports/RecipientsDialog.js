@@ -7,10 +7,12 @@ import {Dialog} from '~/common/Overlay/Dialog';
 import {useDiscardGuard} from '~/common/Overlay/useDiscardGuard';
 import {RecipientsField} from '~/common/RecipientsField/RecipientsField';
 import {recipientsSchema} from '~/common/RecipientsField/recipientsSchema';
+import {Text} from '~/common/Text/Text';
 import {useChild} from '~/hooks/useChild';
 import {useCommand} from '~/hooks/useCommand';
 import {t} from '~/localization';
 import {saveChild} from '~/store/children/childrenActions';
+import {colors} from '~/theme';
 
 import {styles} from './styles';
 
@@ -27,7 +29,7 @@ const sendResolver = zodResolver(
 );
 
 /** Edits the child's recipients. With `onSend` it requires at least one, and calls it after saving. */
-export const RecipientsDialog = ({onSend, onClose}) => {
+export const RecipientsDialog = ({message, onSend, onClose}) => {
   const child = useChild();
   const [storeChild] = useCommand(saveChild);
 
@@ -59,6 +61,7 @@ export const RecipientsDialog = ({onSend, onClose}) => {
           onPress={submitForm}
         />
       }>
+      {message && <Text color={colors.textSecondary}>{message}</Text>}
       <RecipientsField autoFocus control={control} name="reportRecipients" />
       {discardDialog}
     </Dialog>

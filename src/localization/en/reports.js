@@ -109,11 +109,21 @@ export const reports = {
     addRecipients: 'Add recipients',
     editRecipients: 'Edit recipients',
     recipientsTitle: 'Who gets {{name}}’s reports?',
+    recipientsMessage: 'The report for {{date}} goes to them when you save.',
     recipientsRequired: 'Enter at least one email address.',
     saveAndSend: 'Save and send',
-    resendTitle: 'Send this report again?',
-    resendMessage:
-      'It has been emailed already. Everyone gets a new copy, with everything recorded so far.',
-    resend: 'Send again',
+    confirmations: {
+      send: {
+        title: 'Email this report?',
+        message: '{{name}}’s report for {{date}} goes to:',
+        confirm: 'Send',
+      },
+      resend: {
+        title: 'Send this report again?',
+        message:
+          '{{name}}’s report for {{date}} has been emailed already. A new copy, with everything recorded so far, goes to:',
+        confirm: 'Send again',
+      },
+    },
   },
 };
