@@ -57,6 +57,7 @@ const findStall = ({status, criteria, sessionAggregates}) => {
         type: 'stalled',
         sessionCount: sessions.length,
         percents: shares.map(share => Math.round(100 * share)),
+        requireIndependent: criteria.requireIndependent,
       }
     : null;
 };
@@ -115,6 +116,7 @@ const listMaintenanceFindings = options => {
         correctCount: getCreditedCount(lastCheck, criteria),
         trialCount: lastCheck.trialCount,
         percent: criteria.masteredPct,
+        requireIndependent: criteria.requireIndependent,
       };
     });
   const dueStates = states.filter(({type}) => type === 'due');

@@ -35,8 +35,11 @@ const getTextValues = finding => {
 /** Returns {title, evidence} for a finding of `listFindings`. */
 export const formatFinding = finding => {
   const values = {...finding, ...getTextValues(finding)};
+  const evidence = t(`program.attention.evidence.${finding.type}`, values);
   return {
     title: t(`program.attention.titles.${finding.type}`, values),
-    evidence: t(`program.attention.evidence.${finding.type}`, values),
+    evidence: finding.requireIndependent
+      ? t('program.attention.independentOnly', {evidence})
+      : evidence,
   };
 };

@@ -28,6 +28,17 @@ test.each([
     'The last check had 1 of 3 correct, under the 90% for mastery.',
   ],
   [
+    {
+      type: 'stalled',
+      sessionCount: 5,
+      percents: [50, 25, 75, 25, 50],
+      requireIndependent: true,
+      ...subject,
+    },
+    'Cow (Farm animals) has stalled',
+    'Of the last 5 sessions, the latest is no better than the first: 50%, 25%, 75%, 25%, 50%. Only independent answers count.',
+  ],
+  [
     {type: 'position_bias', position: 'last', count: 14, touchCount: 20},
     'Often picks the same spot',
     '14 of the last 20 touches were on the last card, so this may be guessing.',

@@ -43,6 +43,7 @@ export const program = {
       needs_review:
         'The last check had {{correctCount}} of {{trialCount}} correct, under the {{percent}}% for mastery.',
     },
+    independentOnly: '{{evidence}} Only independent answers count.',
     moreLabels: '{{labels}} and {{count}} more',
     positions: {first: 'first', second: 'second', third: 'third', last: 'last'},
   },
