@@ -60,6 +60,24 @@ it('scrolls the field that a failed Save focuses into view with its message', as
   expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({y: 804});
 });
 
+it('asks before discarding a typed web address', async () => {
+  await pressButton('Web address');
+  fireEvent.changeText(
+    screen.getByPlaceholderText('https://example.com/cow.jpg'),
+    'https://exa',
+  );
+
+  await pressButton('Close');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('previews an empty card with an unquoted placeholder', () => {
+  fireEvent.changeText(screen.getByLabelText('Instruction'), '');
+
+  expect(screen.getByText('Your card appears here')).toBeOnTheScreen();
+});
+
 it('disables Save while a photo is importing', async () => {
   platform.imageResizer.resizeToJpeg.mockReturnValue(new Promise(() => {}));
 
@@ -91,3 +109,16 @@ it.each([
     );
   },
 );
+
+it('is opened from the sync problem of its rejected picture', async () => {
+  server.addRoute('POST /media', () => ({status: 413}));
+  await pressButton('Camera');
+  await pressButton('Save');
+  await pressButton('Back');
+  await pressButton('Sync status: Problem');
+  expect(screen.getByText(/^It’s too large to send/)).toBeOnTheScreen();
+
+  await pressButton('Edit card');
+
+  expect(screen.getByDisplayValue('Cow')).toBeOnTheScreen();
+});

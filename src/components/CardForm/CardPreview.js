@@ -2,8 +2,10 @@ import {useWatch} from 'react-hook-form';
 import {View} from 'react-native';
 
 import {Stimulus} from '~/common/Stimulus/Stimulus';
+import {Text} from '~/common/Text/Text';
 import {Tile} from '~/common/Tile/Tile';
 import {t} from '~/localization';
+import {hasFace} from '~/services/program';
 import {createPreviewStimulus} from '~/services/stimulus';
 import {normalizeText} from '~/utils/text';
 
@@ -15,9 +17,10 @@ import {styles} from './styles';
 export const CardPreview = ({form, cardId, skill, skillCards}) => {
   const values = useWatch({control: form.control});
   const {defaultValues} = form.formState;
+  const sdText = normalizeText(values.sdText);
   const card = {
     id: cardId,
-    sdText: normalizeText(values.sdText) || t('cardForm.previewPlaceholder'),
+    sdText: sdText || t('cardForm.previewPlaceholder'),
     targetResponse: normalizeText(values.targetResponse) || null,
     displayText: normalizeText(values.displayText) || null,
     ...toImageFields(values.imageKeys),
@@ -27,10 +30,23 @@ export const CardPreview = ({form, cardId, skill, skillCards}) => {
   return (
     <Tile title={t('cardForm.preview')} hint={t('cardForm.previewHint')}>
       <View role="group" aria-label={t('cardForm.preview')}>
-        <Stimulus
-          stimulus={createPreviewStimulus({card, skill, skillCards})}
-          style={styles.preview}
-        />
+        {sdText || hasFace(card) ? (
+          <Stimulus
+            stimulus={createPreviewStimulus({card, skill, skillCards})}
+            style={styles.preview}
+          />
+        ) : (
+          <View
+            style={[
+              styles.preview,
+              styles.emptyPreview,
+              {backgroundColor: card.bgColor},
+            ]}>
+            <Text color={card.textColor}>
+              {t('cardForm.previewPlaceholder')}
+            </Text>
+          </View>
+        )}
       </View>
     </Tile>
   );

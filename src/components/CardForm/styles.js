@@ -13,6 +13,11 @@ export const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.border,
   },
+  emptyPreview: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.sheet,
+  },
   thumbnails: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs},
   // The padding keeps the remove button inside its parent, where Android delivers touches.
   thumbnail: {paddingTop: spacing.sm, paddingRight: spacing.sm},
