@@ -1,12 +1,17 @@
 const {DEVELOPMENT_PORTS} = require('../ports');
-const {loadDemoAccount} = require('./index');
+const {getDaytimeHistoryEnd, loadDemoAccount} = require('./index');
 
 const [email = 'demo@example.com'] = process.argv.slice(2);
 const apiUrl = `http://localhost:${DEVELOPMENT_PORTS.api}`;
 const mailboxUrl = `http://localhost:${DEVELOPMENT_PORTS.mailbox}`;
 
 const runDemo = async () => {
-  const {changeCount} = await loadDemoAccount({apiUrl, mailboxUrl, email});
+  const {changeCount} = await loadDemoAccount({
+    apiUrl,
+    mailboxUrl,
+    email,
+    now: getDaytimeHistoryEnd(new Date()),
+  });
   console.log(
     changeCount > 0
       ? `Loaded ${changeCount} records into ${email}.`

@@ -12,7 +12,10 @@ require('@babel/register')({
   ),
 });
 
-const {generateHistory} = require('./history/generateHistory');
+const {
+  generateHistory,
+  getDaytimeHistoryEnd,
+} = require('./history/generateHistory');
 const {openAccount, pushChanges} = require('./serverAccount');
 
 /**
@@ -29,4 +32,10 @@ const loadDemoAccount = async ({apiUrl, mailboxUrl, email, ...options}) => {
   return {...session, changeCount};
 };
 
-module.exports = {generateHistory, loadDemoAccount, openAccount, pushChanges};
+module.exports = {
+  generateHistory,
+  getDaytimeHistoryEnd,
+  loadDemoAccount,
+  openAccount,
+  pushChanges,
+};

@@ -1,4 +1,5 @@
 import {addHours} from 'date-fns/addHours';
+import {endOfDay} from 'date-fns/endOfDay';
 import {startOfDay} from 'date-fns/startOfDay';
 import {subDays} from 'date-fns/subDays';
 
@@ -23,17 +24,24 @@ const toChanges = (entity, records, updatedAt) =>
     createUpsertChange(entity, {...record, updatedAt: updatedAt ?? record.at}),
   );
 
-/** Divides the teaching hours of `day` among its sessions. Today's hours are moved to end by `now`. */
+/** Divides the teaching hours of `day` among its sessions. Today's end by `now`, and start earlier to last an hour. */
 const getSessionInterval = ({day, now, sessionIndex, sessionCount}) => {
   const dayEnd = Math.min(
     addHours(day, FIRST_SESSION_HOUR + TEACHING_HOUR_COUNT),
     now,
   );
-  const dayStart = Math.max(addHours(dayEnd, -TEACHING_HOUR_COUNT), day);
+  const dayStart = Math.max(
+    Math.min(addHours(day, FIRST_SESSION_HOUR), addHours(dayEnd, -1)),
+    day,
+  );
   const durationMs = (dayEnd - dayStart) / sessionCount;
   const start = dayStart + sessionIndex * durationMs;
   return {start, end: start + durationMs};
 };
+
+/** Returns `now`, or before the teaching hours the end of the previous day, so that no session falls at night. */
+export const getDaytimeHistoryEnd = now =>
+  now.getHours() < FIRST_SESSION_HOUR ? endOfDay(subDays(now, 1)) : now;
 
 const planSessions = (program, day, daysAgo, {trialsPerDay, isRegular}) => {
   const plans = [];

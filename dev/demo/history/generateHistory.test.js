@@ -2,7 +2,7 @@ import {selectOutboxEntryCount} from '~/store/sync/syncSelectors';
 import {createMemoryServer} from '~testing/createMemoryServer';
 import {startDevice} from '~testing/startDevice';
 
-import {generateHistory} from './generateHistory';
+import {generateHistory, getDaytimeHistoryEnd} from './generateHistory';
 
 const NOW = new Date('2027-01-10T15:00:00.000Z');
 
@@ -28,6 +28,17 @@ it('has no record after now', () => {
     [],
   );
 });
+
+it.each([0, 4, 9, 11, 23])(
+  'has only daytime sessions when generated at %i:30',
+  hour => {
+    const now = getDaytimeHistoryEnd(new Date(2027, 0, 10, hour, 30));
+    const startHours = listChanges({now, dayCount: 2})
+      .filter(({entity}) => entity === 'session')
+      .map(({payload}) => new Date(payload.startedAt).getHours());
+    expect(Math.min(...startHours)).toBeGreaterThanOrEqual(8);
+  },
+);
 
 it('has the statuses that a device computes from it', async () => {
   const server = createMemoryServer();
