@@ -9,12 +9,8 @@ const {
   pickFile,
   submitWebAddress,
 } = require('./steps/pictures');
-const {
-  clickButton,
-  getNamedButton,
-  openCardMenu,
-  openSkill,
-} = require('./steps/program');
+const {getNamedButton, openCardMenu, openSkill} = require('./steps/program');
+const {getButton} = require('./steps/session');
 const {
   API_URL,
   expect,
@@ -47,17 +43,17 @@ test('a card keeps its words, library pictures and colors', async ({
   await openNewCardForm(page, email);
   await fillField(page, 'Instruction', ' Who roars? ');
   await fillField(page, 'Target response', 'LIONS');
-  await clickButton(page, 'Library');
+  await getButton(page, 'Library').click();
   const lions = page.getByRole('checkbox', {name: 'Lion', exact: true});
   await lions.nth(0).click();
   await lions.nth(1).click();
-  await clickButton(page, 'Add 2 pictures');
+  await getButton(page, 'Add 2 pictures').click();
   await fillField(page, 'Custom background color', ' #1a1a2e ');
   await expect(page.getByText('The text may be hard to read')).toBeVisible();
-  await clickButton(page, 'Use a readable color');
+  await getButton(page, 'Use a readable color').click();
   await expect(getPreview(page).getByAltText('LIONS')).toBeAttached();
 
-  await clickButton(page, 'Save');
+  await getButton(page, 'Save').click();
 
   await expect(getNamedButton(page, 'LIONS')).toBeVisible();
   expect(await readStoredValues(page, 'record/card/')).toContainEqual(
@@ -70,7 +66,7 @@ test('a card keeps its words, library pictures and colors', async ({
     }),
   );
   await openCardMenu(page, 'LIONS');
-  await clickButton(page, 'Edit card');
+  await getButton(page, 'Edit card').click();
   await expect(page.getByRole('button', {name: /^Remove picture/})).toHaveCount(
     2,
   );
@@ -87,7 +83,7 @@ test('a photo taken offline reaches another device and shows there offline', asy
   await fillField(page, 'Target response', 'Grandma');
   await pickFile(page, 'Camera', await createRotatedPhoto());
   await expectPortraitPhoto(getPreview(page));
-  await clickButton(page, 'Save');
+  await getButton(page, 'Save').click();
   await expectPortraitPhoto(getNamedButton(page, 'Grandma'));
 
   await goOnline(page);
@@ -131,7 +127,7 @@ test('a web address names each failure, keeps the text, and then adds the pictur
   const answerImport = handler =>
     page.route(`${API_URL}/media/from-url`, handler, {times: 1});
   await openNewCardForm(page, email);
-  await clickButton(page, 'Web address');
+  await getButton(page, 'Web address').click();
 
   await submitWebAddress(page, url);
   await expect(page.getByText('This address isn’t public')).toBeVisible();
@@ -146,12 +142,12 @@ test('a web address names each failure, keeps the text, and then adds the pictur
     await answerImport(route =>
       route.fulfill({status: 422, json: {error: {code}}}),
     );
-    await clickButton(page, 'Add picture');
+    await getButton(page, 'Add picture').click();
     await expect(page.getByText(title)).toBeVisible();
   }
 
   await goOffline(page);
-  await clickButton(page, 'Add picture');
+  await getButton(page, 'Add picture').click();
   await expect(page.getByText('You’re offline')).toBeVisible();
   await expect(page.getByRole('textbox', {name: 'Web address'})).toHaveValue(
     url,
@@ -166,7 +162,7 @@ test('a web address names each failure, keeps the text, and then adds the pictur
     });
     await route.fulfill({json: await upload.json()});
   });
-  await clickButton(page, 'Add picture');
+  await getButton(page, 'Add picture').click();
   await expectPortraitPhoto(getPreview(page));
   website.close();
 });

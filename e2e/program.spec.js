@@ -1,7 +1,6 @@
 const {openChild} = require('./steps/children');
 const {
   addLibrarySkill,
-  clickButton,
   getNamedButton,
   openCardMenu,
   openNewProgram,
@@ -13,6 +12,7 @@ const {
   getPastDate,
   seedRecords,
 } = require('./steps/seed');
+const {getButton} = require('./steps/session');
 const {openSeededProgram} = require('./steps/sessionProgram');
 const {expect, signIn, test} = require('./support');
 
@@ -24,8 +24,8 @@ test('a starter program takes one tap and leads to the first session', async ({
 }) => {
   await openNewProgram(page, email);
 
-  await clickButton(page, 'Start with First words');
-  await clickButton(page, 'Set up a session');
+  await getButton(page, 'Start with First words').click();
+  await getButton(page, 'Set up a session').click();
 
   await expect(page.getByRole('button', {name: 'Start session'})).toBeEnabled();
 });
@@ -37,15 +37,15 @@ test('a new skill opens and takes a pasted list of cards', async ({
   await openNewProgram(page, email);
   await addLibrarySkill(page, 'Farm animals');
 
-  await clickButton(page, 'New skill');
+  await getButton(page, 'New skill').click();
   await page.getByRole('textbox', {name: 'Name'}).fill('Family');
   await page.getByRole('textbox', {name: 'Domain'}).fill(' naming');
-  await clickButton(page, 'Save');
-  await clickButton(page, 'Add a list');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Add a list').click();
   await page
     .getByRole('textbox', {name: 'Cards, one on each line'})
     .fill('1. Mamá\n\n2. Grandpa\n');
-  await clickButton(page, 'Save');
+  await getButton(page, 'Save').click();
 
   await expect(getNamedButton(page, 'Family')).toHaveAccessibleName(
     'Family 2 not started',
@@ -133,10 +133,25 @@ test('a skill deleted on another device closes its open card menu', async ({
   }
   await openCardMenu(page, 'Cow');
 
-  await clickButton(secondDevice, 'Edit skill');
-  await clickButton(secondDevice, 'Delete skill');
-  await clickButton(secondDevice, 'Delete');
+  await getButton(secondDevice, 'Edit skill').click();
+  await getButton(secondDevice, 'Delete skill').click();
+  await getButton(secondDevice, 'Delete').click();
 
-  await clickButton(page, 'Back to Program');
+  await getButton(page, 'Back to Program').click();
   await expect(page.getByText('Choose where Maya starts')).toBeVisible();
+});
+
+test('a toast leaves the header uncovered on a phone', async ({
+  page,
+  email,
+}) => {
+  await page.setViewportSize({width: 360, height: 740});
+  await openNewProgram(page, email);
+
+  await addLibrarySkill(page, 'Farm animals');
+
+  const button = await getButton(page, 'Add from library').boundingBox();
+  await expect
+    .poll(async () => (await page.getByRole('alert').boundingBox()).y)
+    .toBeGreaterThanOrEqual(button.y + button.height);
 });

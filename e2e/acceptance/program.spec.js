@@ -1,12 +1,12 @@
 const {
   addLibrarySkill,
-  clickButton,
   getNamedButton,
   openCardMenu,
   openNewProgram,
   searchLibrary,
   setCardStatus,
 } = require('../steps/program');
+const {getButton} = require('../steps/session');
 const {
   endSession,
   recordTrial,
@@ -26,12 +26,12 @@ test('acceptance check 2: Library copy', async ({page}) => {
   );
 
   await openCardMenu(page, 'Cow');
-  await clickButton(page, 'Edit card');
+  await getButton(page, 'Edit card').click();
   await page.getByRole('textbox', {name: 'Target response'}).fill('Daisy');
-  await clickButton(page, 'Save');
+  await getButton(page, 'Save').click();
   await expect(getNamedButton(page, 'Daisy')).toBeVisible();
 
-  await clickButton(page, 'Add from library');
+  await getButton(page, 'Add from library').click();
   await searchLibrary(page, 'Farm animals');
   await getNamedButton(page, 'Farm animals').click();
   await expect(page.getByRole('listitem')).toHaveCount(10);

@@ -8,7 +8,8 @@ const {
   pickFile,
   submitWebAddress,
 } = require('../steps/pictures');
-const {clickButton} = require('../steps/program');
+const {getButton} = require('../steps/session');
+const {getSyncIndicator} = require('../steps/sync');
 const {
   API_URL,
   expect,
@@ -28,7 +29,7 @@ test('Card Form and picture picker', async ({page, email}) => {
   await openNewCardForm(page, email);
   await captureScreen(page, 'card-form-empty');
 
-  await clickButton(page, 'Library');
+  await getButton(page, 'Library').click();
   const lions = page.getByRole('checkbox', {name: 'Lion', exact: true});
   await fillField(page, 'Search pictures', 'lion');
   await lions.nth(0).click();
@@ -37,7 +38,7 @@ test('Card Form and picture picker', async ({page, email}) => {
   await fillField(page, 'Search pictures', 'xyzzy');
   await expect(page.getByText('No pictures match')).toBeVisible();
   await captureScreen(page, 'picture-library-empty');
-  await clickButton(page, 'Add 2 pictures');
+  await getButton(page, 'Add 2 pictures').click();
 
   await fillField(page, 'Instruction', 'What is it?');
   await fillField(page, 'Target response', 'Lion');
@@ -48,7 +49,7 @@ test('Card Form and picture picker', async ({page, email}) => {
   await captureScreen(page, 'card-form');
 
   await setPermission(page, 'camera', 'denied');
-  await clickButton(page, 'Camera');
+  await getButton(page, 'Camera').click();
   await page.getByRole('link', {name: 'Open Settings'}).hover();
   await captureScreen(page, 'card-form-camera-denied');
 
@@ -57,13 +58,15 @@ test('Card Form and picture picker', async ({page, email}) => {
   await captureScreen(page, 'card-form-low-contrast');
 
   await goOffline(page);
-  await clickButton(page, 'Web address');
+  await getButton(page, 'Web address').click();
   await submitWebAddress(
     page,
     `http://127.0.0.1:${new URL(API_URL).port}/lion.jpg`,
   );
   await expect(page.getByText('You’re offline')).toBeVisible();
   await captureScreen(page, 'picture-web-offline');
+  await getButton(page, 'Close').click();
+  await captureScreen(page, 'picture-web-discard');
 });
 
 test('Child photo, and its placeholder on another device', async ({
@@ -84,4 +87,17 @@ test('Child photo, and its placeholder on another device', async ({
   await signIn(secondDevice, email);
   await secondDevice.getByRole('button', {name: 'Edit Maya'}).click();
   await captureScreen(secondDevice, 'child-form-photo-missing');
+});
+
+test('A rejected upload', async ({page, email}) => {
+  await signIn(page, email);
+  await page.route('**/media', route => route.fulfill({status: 413}));
+  await addChild(page, 'Maya', async () => {
+    await pickFile(page, 'Photos', await readFile(PHOTO_PATH));
+    await expect(getButton(page, 'Remove photo')).toBeVisible();
+  });
+
+  await getSyncIndicator(page).click();
+  await expect(page.getByText('It’s too large to send')).toBeVisible();
+  await captureScreen(page, 'sync-failed-upload');
 });

@@ -1,7 +1,6 @@
 const {openChild} = require('../steps/children');
 const {
   addLibrarySkill,
-  clickButton,
   getNamedButton,
   openCardMenu,
   openNewProgram,
@@ -9,6 +8,7 @@ const {
   searchLibrary,
   setCardStatus,
 } = require('../steps/program');
+const {getButton} = require('../steps/session');
 const {signInToDemo} = require('../steps/sync');
 const {expect, test} = require('../support');
 const {captureScreen} = require('./capture');
@@ -26,14 +26,14 @@ test('Program and Skill Detail', async ({page, email}) => {
   await captureScreen(page, 'skill-detail');
   await openCardMenu(page, 'Cow');
   await captureScreen(page, 'card-menu');
-  await clickButton(page, 'Delete card');
+  await getButton(page, 'Delete card').click();
   await captureScreen(page, 'card-menu-delete');
 });
 
 test('Library', async ({page, email}) => {
   await openNewProgram(page, email);
   await addLibrarySkill(page, 'Farm animals');
-  await clickButton(page, 'Add from library');
+  await getButton(page, 'Add from library').click();
   await captureScreen(page, 'library');
   await page.getByRole('radio', {name: 'Naming'}).click();
   await expect(getNamedButton(page, 'Zoo animals')).toBeVisible();
@@ -43,7 +43,7 @@ test('Library', async ({page, email}) => {
   await expect(page.getByText('No skills found')).toBeVisible();
   await captureScreen(page, 'library-no-results');
 
-  await clickButton(page, 'Show all skills');
+  await getButton(page, 'Show all skills').click();
   await searchLibrary(page, 'elephants');
   await getNamedButton(page, 'Zoo animals').click();
   await captureScreen(page, 'library-preview');
@@ -51,8 +51,8 @@ test('Library', async ({page, email}) => {
 
 test('Skill Form and a pasted list', async ({page, email}) => {
   await openNewProgram(page, email);
-  await clickButton(page, 'New skill');
-  await clickButton(page, 'Save');
+  await getButton(page, 'New skill').click();
+  await getButton(page, 'Save').click();
   await expect(page.getByText('Enter a name for this skill.')).toBeVisible();
   await captureScreen(page, 'skill-form-invalid');
 
@@ -63,19 +63,26 @@ test('Skill Form and a pasted list', async ({page, email}) => {
   await page.getByRole('radio', {name: 'A choice'}).click();
   await page.getByRole('switch', {name: 'Use different criteria'}).click();
   await captureScreen(page, 'skill-form');
-  await clickButton(page, 'Save');
+  await getButton(page, 'Save').click();
   await expect(page.getByRole('button', {name: 'Add a list'})).toBeVisible();
   await captureScreen(page, 'skill-detail-empty');
 
-  await clickButton(page, 'Add a list');
+  await getButton(page, 'Add a list').click();
   await page
     .getByRole('textbox', {name: 'Cards, one on each line'})
     .fill('spoon\ncup\nthe big blue serving dish that lives on the top shelf');
   await expect(page.getByText('3 new cards')).toBeVisible();
   await captureScreen(page, 'card-list-form');
-  await clickButton(page, 'Save');
+  await getButton(page, 'Save').click();
   await expect(getNamedButton(page, 'spoon')).toBeVisible();
   await captureScreen(page, 'skill-detail-long-text');
+
+  await getButton(page, 'Add a list').click();
+  await page
+    .getByRole('textbox', {name: 'Cards, one on each line'})
+    .fill('Spoon\nCup\nBowl');
+  await page.getByText('2 are already in this skill').hover();
+  await captureScreen(page, 'card-list-form-duplicates');
 });
 
 test('A program in use, and Credits', async ({page, email}) => {
@@ -87,7 +94,7 @@ test('A program in use, and Credits', async ({page, email}) => {
   await captureScreen(page, 'skill-detail-in-use');
 
   await page.reload();
-  await clickButton(page, 'Settings');
+  await getButton(page, 'Settings').click();
   await page.getByRole('button', {name: 'Credits'}).click();
   await expect(page.getByText('Typefaces and icons')).toBeVisible();
   await captureScreen(page, 'credits');

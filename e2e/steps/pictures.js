@@ -1,17 +1,13 @@
 const {expect} = require('../support');
-const {
-  addLibrarySkill,
-  clickButton,
-  openNewProgram,
-  openSkill,
-} = require('./program');
+const {addLibrarySkill, openNewProgram, openSkill} = require('./program');
+const {getButton} = require('./session');
 
 /** Starts signed out and ends on the form of a new card in Maya's "Farm animals". */
 const openNewCardForm = async (page, email) => {
   await openNewProgram(page, email);
   await addLibrarySkill(page, 'Farm animals');
   await openSkill(page, 'Farm animals');
-  await clickButton(page, 'Add card');
+  await getButton(page, 'Add card').click();
   await expect(page.getByRole('heading', {name: 'Add card'})).toBeVisible();
 };
 
@@ -21,7 +17,7 @@ const fillField = (page, name, text) =>
 /** `sourceLabel` is Camera or Photos, and `buffer` is the content of the chosen file. */
 const pickFile = async (page, sourceLabel, buffer) => {
   const chooser = page.waitForEvent('filechooser');
-  await clickButton(page, sourceLabel);
+  await getButton(page, sourceLabel).click();
   await (
     await chooser
   ).setFiles({name: 'picture', mimeType: 'image/jpeg', buffer});
@@ -29,7 +25,7 @@ const pickFile = async (page, sourceLabel, buffer) => {
 
 const submitWebAddress = async (page, url) => {
   await fillField(page, 'Web address', url);
-  await clickButton(page, 'Add picture');
+  await getButton(page, 'Add picture').click();
 };
 
 module.exports = {fillField, openNewCardForm, pickFile, submitWebAddress};

@@ -2,9 +2,7 @@ const escapeRegExp = require('lodash/escapeRegExp');
 
 const {expect, signIn} = require('../support');
 const {addChild, openChild} = require('./children');
-
-const clickButton = (page, name) =>
-  page.getByRole('button', {name, exact: true}).click();
+const {getButton} = require('./session');
 
 // What follows the name in a skill tile, a library tile or a card row.
 const DETAILS = /\d+ |No cards|In |Not started|Acquired|Mastered|Needs review/;
@@ -19,12 +17,12 @@ const searchLibrary = (page, query) =>
 
 /** Starts and ends on Program. */
 const addLibrarySkill = async (page, name) => {
-  await clickButton(page, 'Add from library');
+  await getButton(page, 'Add from library').click();
   await searchLibrary(page, name);
   await getNamedButton(page, name).click();
   await page.getByRole('button', {name: /^Add \d+ cards$/}).click();
   await expect(getNamedButton(page, name)).toHaveAccessibleName(/program$/);
-  await clickButton(page, 'Back');
+  await getButton(page, 'Back').click();
   await expect(getNamedButton(page, name)).toHaveAccessibleName(/not started$/);
 };
 
@@ -45,7 +43,7 @@ const setCardStatus = async (page, label, status) => {
   const option = page.getByRole('radio', {name: status, exact: true});
   await option.click();
   await expect(option).toBeChecked();
-  await clickButton(page, 'Close');
+  await getButton(page, 'Close').click();
 };
 
 /** Starts signed out and ends on the empty Program of a new child, Maya. */
@@ -57,7 +55,6 @@ const openNewProgram = async (page, email) => {
 
 module.exports = {
   addLibrarySkill,
-  clickButton,
   getNamedButton,
   openCardMenu,
   openNewProgram,
