@@ -5,7 +5,11 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import {Text} from '~/common/Text/Text';
+import {useLayout} from '~/hooks/useLayout';
 import {colors, radii, spacing} from '~/theme';
+
+/** Below the header. In portrait also below its second row: a tab's actions or a session's banner. */
+const TOP_OFFSETS = {portrait: 132, landscape: 88};
 
 const ToastMessage = ({icon: Icon, backgroundColor, message}) => (
   <View
@@ -40,7 +44,9 @@ const TOAST_CONFIG = {
 
 export const ToastHost = () => {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.md} />;
+  const {width, height} = useLayout();
+  const topOffset = TOP_OFFSETS[width > height ? 'landscape' : 'portrait'];
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + topOffset} />;
 };
 
 const styles = StyleSheet.create({
