@@ -36,7 +36,7 @@ MEDIA_ALLOWED_LOOPBACK_HOST = None  # One "host:port" that /media/from-url may r
 
 COMPRESS_ALGORITHM = ["gzip"]
 COMPRESS_MIMETYPES = ["application/json"]
-COMPRESS_LEVEL = 4
+COMPRESS_LEVEL = 3  # Level 4 takes nearly twice the CPU time for a tenth fewer bytes.
 COMPRESS_MIN_SIZE = 1000  # A smaller response fits in one packet.
 
 SOCKETIO_ASYNC_MODE = "threading"  # Entry points that run under gunicorn set "gevent".

@@ -4,7 +4,17 @@ from datetime import datetime
 from typing import Any, ClassVar
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, Engine, MetaData, Text, event, make_url
+from sqlalchemy import (
+    ColumnElement,
+    DateTime,
+    Engine,
+    MetaData,
+    Text,
+    event,
+    literal,
+    literal_column,
+    make_url,
+)
 from sqlalchemy.engine import ExceptionContext
 from sqlalchemy.orm import DeclarativeBase
 
@@ -34,6 +44,14 @@ def _remove_row_data(context: ExceptionContext) -> None:
     for error in (context.original_exception, context.sqlalchemy_exception):
         if error is not None and error.args:
             error.args = (str(error.args[0]).partition("\n")[0],)
+
+
+def inline_constant(value: int | str) -> ColumnElement[Any]:
+    """Write a constant into a statement's text, so that no execution sends it as a parameter."""
+    constant = literal(value)
+    return literal_column(
+        str(constant.compile(compile_kwargs={"literal_binds": True})), constant.type
+    )
 
 
 def build_sqlalchemy_url(database_url: str) -> str:

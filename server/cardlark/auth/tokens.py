@@ -2,15 +2,15 @@
 
 from collections.abc import Callable, Sequence
 from datetime import UTC, datetime
-from typing import Any
+from typing import Any, NamedTuple
 from uuid import UUID, uuid4
 
 from flask import Response, current_app
 from flask_jwt_extended import (
     create_access_token,
     decode_token,
+    get_current_user,
     get_jwt,
-    get_jwt_identity,
     jwt_required,
 )
 from flask_jwt_extended.exceptions import JWTExtendedException
@@ -19,15 +19,27 @@ from sqlalchemy import bindparam, delete, select
 from sqlalchemy.exc import DBAPIError
 
 from cardlark.api import Blueprint
-from cardlark.auth.models import AccessToken, DeletedAccount
+from cardlark.auth.models import AccessToken, Account, DeletedAccount
 from cardlark.database import AUTOCOMMIT, db
 from cardlark.errors import UnauthorizedError
 from cardlark.extensions import jwt
 
-_SELECT_TOKEN = select(AccessToken.id).filter_by(id=bindparam("token_id"))
+_SELECT_TOKEN_ACCOUNT = (
+    select(Account.id, Account.epoch, Account.revision)
+    .join(AccessToken)
+    .where(AccessToken.id == bindparam("token_id"))
+)
 _SELECT_ACCOUNT_TOKENS = select(AccessToken.id).where(
     AccessToken.account_id == bindparam("account_id"), AccessToken.expires_at > bindparam("now")
 )
+
+
+class AccountSnapshot(NamedTuple):
+    """An account as it was when the request's token was verified."""
+
+    id: UUID
+    epoch: UUID
+    revision: int
 
 
 def require_account(view: Callable[..., Any]) -> Any:
@@ -36,9 +48,14 @@ def require_account(view: Callable[..., Any]) -> Any:
     return document(jwt_required()(view))
 
 
-def get_account_id() -> UUID:
+def get_account() -> AccountSnapshot:
     """Return the account of the current request, inside a view that has `require_account`."""
-    return UUID(get_jwt_identity())
+    account: AccountSnapshot = get_current_user()
+    return account
+
+
+def get_account_id() -> UUID:
+    return get_account().id
 
 
 def get_token_id() -> UUID:
@@ -73,30 +90,32 @@ def verify_token(token: object) -> UUID | None:
         claims = decode_token(token)
     except (JWTExtendedException, PyJWTError):
         return None
-    return None if _is_revoked({}, claims) else UUID(claims["jti"])
+    return UUID(claims["jti"]) if _load_account({}, claims) else None
 
 
-@jwt.token_in_blocklist_loader
-def _is_revoked(_header: dict[str, Any], claims: dict[str, Any]) -> bool:
+@jwt.user_lookup_loader
+def _load_account(_header: dict[str, Any], claims: dict[str, Any]) -> AccountSnapshot | None:
+    """Return None if the token is revoked."""
     token_id = UUID(claims["jti"])
     try:
-        return not _is_token_stored(token_id)
+        return _read_token_account(token_id)
     except DBAPIError as error:
         # As a request's first query, this one finds a dropped connection, and SQLAlchemy then
         # replaces the whole pool. pool_pre_ping would add a round trip to every checkout instead.
         if not error.connection_invalidated:
             raise
-        return not _is_token_stored(token_id)
+        return _read_token_account(token_id)
 
 
-def _is_token_stored(token_id: UUID) -> bool:
+def _read_token_account(token_id: UUID) -> AccountSnapshot | None:
     # A short-lived connection: db.session would hold one while a slow client sends its body.
     with db.engine.connect().execution_options(**AUTOCOMMIT) as connection:
-        return connection.scalar(_SELECT_TOKEN, {"token_id": token_id}) is not None
+        row = connection.execute(_SELECT_TOKEN_ACCOUNT, {"token_id": token_id}).first()
+    return AccountSnapshot(*row) if row else None
 
 
 @jwt.expired_token_loader
-@jwt.revoked_token_loader
+@jwt.user_lookup_error_loader
 def _reject_signed_token(_header: dict[str, Any], claims: dict[str, Any]) -> Response:
     if db.session.get(DeletedAccount, UUID(claims["sub"])):
         return UnauthorizedError(is_account_deleted=True).to_response()

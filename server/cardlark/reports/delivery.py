@@ -7,14 +7,13 @@ from uuid import UUID
 from flask import current_app
 from sqlalchemy import select
 
-from cardlark.auth.models import Account
 from cardlark.database import db
 from cardlark.mail import MailError, send_mail
 from cardlark.reports.models import ReportDelivery
 from cardlark.reports.queueing import list_unreached_recipients, update_recipient_counts
 from cardlark.reports.rendering import render_report
 from cardlark.sync.models import Child, ReportSend
-from cardlark.sync.revisions import lock_account
+from cardlark.sync.revisions import LockedAccount, lock_account
 from cardlark.sync.server_records import commit_server_record
 
 ReportKey = tuple[UUID, UUID]  # (account_id, id)
@@ -22,7 +21,7 @@ ReportKey = tuple[UUID, UUID]  # (account_id, id)
 
 @dataclass(frozen=True)
 class LockedReport:
-    account: Account
+    account: LockedAccount
     child: Child
     report: ReportSend
     delivery: ReportDelivery

@@ -1,23 +1,13 @@
 """Pages of changes after a cursor."""
 
-from typing import Any
+from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import (
-    ColumnElement,
-    Integer,
-    Select,
-    bindparam,
-    func,
-    literal_column,
-    select,
-    union_all,
-)
+from pydantic_core import to_json
+from sqlalchemy import Row, Select, bindparam, func, select, union_all
 
-from cardlark.auth.models import Account
-from cardlark.database import AUTOCOMMIT, db
-from cardlark.errors import UnauthorizedError
-from cardlark.sync.changes import Change
+from cardlark.auth.tokens import AccountSnapshot
+from cardlark.database import AUTOCOMMIT, db, inline_constant
 from cardlark.sync.entities import ENTITIES
 from cardlark.sync.tables import RECORD_TABLES, TOMBSTONE_TABLE
 
@@ -25,50 +15,54 @@ PAGE_SIZE = 2000
 
 _TABLES = [*RECORD_TABLES.values(), TOMBSTONE_TABLE]
 _PAGE_WEIGHTS = [*(entity.page_weight for entity in ENTITIES.values()), 1]
-_SELECT_ACCOUNT = select(Account.epoch, Account.revision).filter_by(id=bindparam("account_id"))
 
 
-def pull_changes(account_id: UUID, since: int) -> dict[str, Any]:
-    """Return the response body for the page after revision `since`.
+def pull_changes(account: AccountSnapshot, since: int) -> str:
+    """Return the JSON response body for the page after revision `since`.
 
-    The account's revision is read first and bounds the page. Every row up to it is committed, and a
+    `account.revision` was read first and bounds the page. Every row up to it is committed, and a
     row that is rewritten meanwhile moves above it, into a later pull.
     """
-    connection = db.session.connection(execution_options=AUTOCOMMIT)
-    account = connection.execute(_SELECT_ACCOUNT, {"account_id": account_id}).first()
-    if account is None:
-        raise UnauthorizedError(is_account_deleted=True)
-
-    changes: list[Change] = []
+    change_texts: list[str] = []
     cursor = account.revision
     if since < account.revision:
-        parameters = {"owner_id": account_id, "since": since, "until": account.revision}
-        page_bounds = connection.execute(_PAGE_BOUNDS, parameters).all()
-        for table_index, last_revision in page_bounds:
-            changes += _TABLES[table_index].read_by_revision(account_id, since, last_revision)
-        cursor = max((last_revision for _, last_revision in page_bounds), default=cursor)
+        db.session.connection(execution_options=AUTOCOMMIT)
+        page_bounds = read_page_bounds(account.id, since, account.revision)
+        for table_index, until in page_bounds:
+            if text := _TABLES[table_index].read_json_by_revision(account.id, since, until):
+                change_texts.append(text)
+        cursor = max((until for _, until in page_bounds), default=cursor)
 
-    return {
+    # The changes are already JSON, so they are spliced into the only array of the body.
+    empty_page = {
         "epoch": account.epoch,
-        "changes": changes,
+        "changes": [],
         "cursor": cursor,
         "hasMore": cursor < account.revision,
         "remainingCount": account.revision - cursor,
     }
+    return to_json(empty_page).decode().replace("[]", f"[{','.join(change_texts)}]")
+
+
+def read_page_bounds(account_id: UUID, since: int, until: int) -> Sequence[Row[int, int]]:
+    """Return (index in _TABLES, last revision) for each table that has rows in the next page."""
+    parameters = {"owner_id": account_id, "since": since, "until": until}
+    return db.session.connection().execute(_PAGE_BOUNDS, parameters).all()
 
 
 def _build_page_bounds_query() -> Select[int, int]:
-    """Select (index in _TABLES, last revision) for each table that has rows in the next page."""
-    # Without its own limit, a branch can be planned as a scan of the whole remaining history.
+    # Each branch must stop after a page. The planner cannot evaluate a subquery as a limit, so it
+    # picks the ordered index scan. With a constant and no statistics, it sorts the whole history.
+    branch_limit = select(inline_constant(PAGE_SIZE)).scalar_subquery()
     branches = [
         select(
-            _inline(index).label("table_index"),
-            _inline(weight).label("weight"),
+            inline_constant(index).label("table_index"),
+            inline_constant(weight).label("weight"),
             table.model.revision,
         )
         .where(table.is_in_account, table.model.revision > bindparam("since"))
         .order_by("revision")
-        .limit(_inline(PAGE_SIZE))
+        .limit(branch_limit)
         for index, (table, weight) in enumerate(zip(_TABLES, _PAGE_WEIGHTS, strict=True))
     ]
     rows = union_all(*branches).order_by("revision").limit(PAGE_SIZE).subquery()
@@ -80,10 +74,6 @@ def _build_page_bounds_query() -> Select[int, int]:
         .group_by(page.c.table_index)
         .order_by(page.c.table_index)
     )
-
-
-def _inline(value: int) -> ColumnElement[int]:
-    return literal_column(str(value), Integer)
 
 
 _PAGE_BOUNDS = _build_page_bounds_query()

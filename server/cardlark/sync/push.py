@@ -6,24 +6,20 @@ from datetime import UTC, datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, or_, select
+from sqlalchemy import delete, or_, select
 
-from cardlark.auth.models import Account
 from cardlark.database import db
 from cardlark.errors import ApiError, UnauthorizedError
 from cardlark.formats import format_timestamp
 from cardlark.signals import images_deleted
 from cardlark.sync.changes import Change, get_child_id, parse_change
 from cardlark.sync.entities import ENTITIES
+from cardlark.sync.lookup import RecordKey, read_stored_changes
 from cardlark.sync.merge import resolve_upserts
-from cardlark.sync.models import Child, Image, Tombstone
+from cardlark.sync.models import Image, Tombstone
 from cardlark.sync.notifications import notify_devices
-from cardlark.sync.revisions import lock_account
-from cardlark.sync.tables import RECORD_TABLES, TOMBSTONE_TABLE
-
-RecordKey = tuple[str, str]
-
-_SELECT_CHILD_IDS = select(Child.id).filter_by(account_id=bindparam("account_id"))
+from cardlark.sync.revisions import LockedAccount, lock_account
+from cardlark.sync.tables import RECORD_TABLES, TOMBSTONE_TABLE, ChangeTable
 
 
 def push_changes(account_id: UUID, token_id: UUID, items: list[Any]) -> dict[str, Any]:
@@ -35,45 +31,46 @@ def push_changes(account_id: UUID, token_id: UUID, items: list[Any]) -> dict[str
     account = lock_account(account_id)
     if account is None:
         raise UnauthorizedError(is_account_deleted=True)
-    epoch, initial_revision = account.epoch, account.revision
 
     batch = _Batch(account, [item for item in parsed_items if not isinstance(item, ApiError)])
     batch.apply()
-    if account.revision == initial_revision:
-        db.session.commit()
-    else:
+    if batch.has_written:
         with notify_devices(account_id, token_id):
             db.session.commit()
+    else:
+        db.session.commit()
 
     if batch.deleted_storage_keys:
         images_deleted.send(account_id, storage_keys=batch.deleted_storage_keys)
     errors = [
         item if isinstance(item, ApiError) else batch.get_error(item) for item in parsed_items
     ]
-    return {"epoch": epoch, "results": list(map(_build_result, items, errors))}
+    return {"epoch": account.epoch, "results": list(map(_build_result, items, errors))}
 
 
 class _Batch:
     """A delete wins in any order, so all deletions are applied before any upsert."""
 
-    def __init__(self, locked_account: Account, changes: list[Change]) -> None:
+    def __init__(self, account: LockedAccount, changes: list[Change]) -> None:
         self.deleted_storage_keys: set[str] = set()
-        self._account = locked_account
+        self.has_written = False
+        self._account = account
         self._now = format_timestamp(datetime.now(UTC))
         self._deletions = [change for change in changes if change["op"] == "delete"]
         self._upserts = [change for change in changes if change["op"] == "upsert"]
 
         child_ids = {child_id for change in changes if (child_id := get_child_id(change))}
-        ids = child_ids | {change["id"] for change in changes}
-        tombstones = TOMBSTONE_TABLE.read_by_ids(locked_account.id, ids)
-        self._stored_tombstones = {_get_key(tombstone): tombstone for tombstone in tombstones}
-        self._deleted_keys = {_get_key(change) for change in [*tombstones, *self._deletions]}
-
-        stored_child_ids = db.session.connection().scalars(
-            _SELECT_CHILD_IDS, {"account_id": locked_account.id}
-        )
-        known_child_ids = {*map(str, stored_child_ids), *_get_ids(changes + tombstones, "child")}
-        self._unknown_child_ids = child_ids - known_child_ids
+        keys = {*map(_get_key, changes), *(("child", child_id) for child_id in child_ids)}
+        stored = read_stored_changes(account.id, keys)
+        self._stored_tombstones = {
+            _get_key(item): item for item in stored if item["op"] == "delete"
+        }
+        self._deleted_keys = {*self._stored_tombstones, *map(_get_key, self._deletions)}
+        # Excludes the records that this batch's deletions will erase.
+        self._stored_records = {
+            _get_key(item): item for item in stored if not self._is_deleted(item)
+        }
+        self._unknown_child_ids = child_ids - _get_ids(changes + stored, "child")
 
     def apply(self) -> None:
         self._apply_deletions()
@@ -108,7 +105,7 @@ class _Batch:
         losing_keys = set(map(_get_key, self._upserts)) - set(map(_get_key, self._deletions))
         winners = [change for key, change in self._stored_tombstones.items() if key in losing_keys]
         tombstones += [change for change in winners if not self._has_deleted_child(change)]
-        TOMBSTONE_TABLE.write(self._account, tombstones)
+        self._write(TOMBSTONE_TABLE, tombstones)
 
     def _erase_records(self, tombstones: list[Change]) -> None:
         account_id = self._account.id
@@ -142,20 +139,25 @@ class _Batch:
                 upserts_by_entity[change["entity"]][change["id"]].append(change)
 
         for entity_name, upserts_by_id in upserts_by_entity.items():
-            if upserts_by_id:
-                self._write_upserts(entity_name, upserts_by_id)
+            self._write_upserts(entity_name, upserts_by_id)
 
     def _write_upserts(self, entity_name: str, upserts_by_id: dict[str, list[Change]]) -> None:
-        table = RECORD_TABLES[entity_name]
         is_append_only = ENTITIES[entity_name].is_append_only
-        stored = {item["id"]: item for item in table.read_by_ids(self._account.id, upserts_by_id)}
         resolved = (
             resolve_upserts(
-                stored.get(record_id), upserts, is_append_only=is_append_only, now=self._now
+                self._stored_records.get((entity_name, record_id)),
+                upserts,
+                is_append_only=is_append_only,
+                now=self._now,
             )
             for record_id, upserts in upserts_by_id.items()
         )
-        table.write(self._account, [change for change in resolved if change is not None])
+        self._write(RECORD_TABLES[entity_name], [change for change in resolved if change])
+
+    def _write(self, table: ChangeTable, changes: list[Change]) -> None:
+        if changes:
+            table.write(self._account, changes)
+            self.has_written = True
 
 
 def _get_key(change: Change) -> RecordKey:

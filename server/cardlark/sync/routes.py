@@ -1,8 +1,7 @@
 from flask import Response, jsonify, request
-from pydantic_core import to_json
 
 from cardlark.api import Blueprint, read_json_body
-from cardlark.auth.tokens import get_account_id, get_token_id, require_account
+from cardlark.auth.tokens import get_account, get_account_id, get_token_id, require_account
 from cardlark.errors import ApiError
 from cardlark.sync.changes import parse_batch
 from cardlark.sync.pull import pull_changes
@@ -41,5 +40,5 @@ def push_batch() -> Response:
 @blueprint.response(200, PullResponseSchema)
 def pull_page(since: int) -> Response:
     """Return a page of the changes after the cursor `since`."""
-    body = to_json(pull_changes(get_account_id(), since))
+    body = pull_changes(get_account(), since)
     return Response(body, mimetype="application/json", headers={"Cache-Control": "no-store"})

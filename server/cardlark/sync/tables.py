@@ -1,4 +1,4 @@
-"""Bulk reads and writes of changes. PostgreSQL converts between JSON values and typed columns."""
+"""Bulk reads and writes of changes. PostgreSQL converts between JSON and typed columns."""
 
 from collections.abc import Collection, Sequence
 from functools import cached_property
@@ -11,8 +11,9 @@ from sqlalchemy import (
     ARRAY,
     JSON,
     ColumnElement,
-    Date,
     DateTime,
+    FromClause,
+    Integer,
     Select,
     Text,
     Uuid,
@@ -27,13 +28,12 @@ from sqlalchemy import (
 )
 from sqlalchemy.dialects.postgresql import Insert, insert
 
-from cardlark.auth.models import Account
-from cardlark.database import db
+from cardlark.database import db, inline_constant
 from cardlark.sync.changes import Change
 from cardlark.sync.entities import ENTITIES
 from cardlark.sync.models import Record, Tombstone
 from cardlark.sync.payloads import DatedDeletionPayload
-from cardlark.sync.revisions import allocate_revisions
+from cardlark.sync.revisions import ALLOCATE_REVISIONS, LockedAccount
 
 
 class ChangeTable:
@@ -41,111 +41,104 @@ class ChangeTable:
 
     def __init__(self, model: type[Record], payload_type: type, entity_name: str | None) -> None:
         self.model = model
-        self._entity_name = entity_name
+        self.entity_name = entity_name
         self._payload_fields = list(payload_type.__annotations__)
-        self._columns = inspect(model).columns
         self.is_in_account = model.account_id == bindparam("owner_id", type_=Uuid)
-        self._has_id = model.id == any_(bindparam("ids", type_=ARRAY(Uuid(as_uuid=False))))
 
-    def read_by_ids(self, account_id: UUID, ids: Collection[str]) -> list[Change]:
-        return self._read(self._select_by_ids, owner_id=account_id, ids=list(ids))
+    def read_json_by_revision(self, account_id: UUID, since: int, until: int) -> str | None:
+        """Return the changes after revision `since` up to `until`, as comma-separated JSON."""
+        parameters = {"owner_id": account_id, "since": since, "until": until}
+        return db.session.connection().scalar(self._select_by_revision, parameters)
 
-    def read_by_revision(self, account_id: UUID, since: int, until: int) -> list[Change]:
-        return self._read(self._select_by_revision, owner_id=account_id, since=since, until=until)
-
-    def write(self, locked_account: Account, changes: Sequence[Change]) -> None:
+    def write(self, account: LockedAccount, changes: Sequence[Change]) -> None:
         """Insert or replace records, each under a new revision. No record may appear twice."""
-        if not changes:
-            return
-        revisions = allocate_revisions(locked_account, len(changes))
         rows = [
             {
                 **change["payload"],
                 "entity": change["entity"],
                 "id": change["id"],
                 "updatedAt": change["updatedAt"],
-                "revision": revision,
+                "revisionOffset": index,
             }
-            for change, revision in zip(changes, revisions, strict=True)
+            for index, change in enumerate(changes)
         ]
-        parameters = {"owner_id": locked_account.id, "rows": to_json(rows).decode()}
+        parameters = {
+            "owner_id": account.id,
+            "revision_count": len(rows),
+            "rows": to_json(rows).decode(),
+        }
         db.session.connection().execute(self._upsert, parameters)
 
     def delete_by_ids(self, account_id: UUID, ids: Collection[str]) -> None:
-        statement = delete(self.model).where(self.is_in_account, self._has_id)
-        parameters = {"owner_id": account_id, "ids": list(ids)}
-        db.session.connection().execute(statement, parameters)
+        has_id = self.model.id == any_(bindparam("ids", type_=ARRAY(Uuid(as_uuid=False))))
+        statement = delete(self.model).where(self.is_in_account, has_id)
+        db.session.connection().execute(statement, {"owner_id": account_id, "ids": list(ids)})
 
-    def _read(self, statement: Select[*tuple[Any, ...]], **parameters: object) -> list[Change]:
-        op = "upsert" if self._entity_name else "delete"
-        rows = db.session.connection().execute(statement, parameters).all()
-        return [
-            {
-                "entity": self._entity_name or row[-3],
-                "op": op,
-                "id": row[-2],
-                "updatedAt": row[-1],
-                "payload": dict(zip(self._payload_fields, row, strict=False)),
-            }
-            for row in rows
-        ]
+    def format_change(self, row: FromClause) -> ColumnElement[str]:
+        """Return the JSON text of the change in `row`, which has this table's columns."""
 
-    @cached_property
-    def _fields(self) -> list[str]:
-        entity_fields = [] if self._entity_name else ["entity"]
-        return [*self._payload_fields, *entity_fields, "id", "updatedAt"]
+        def format_field(field: str) -> ColumnElement[Any]:
+            return _format_for_json(row.c[to_snake(field)]).label(field)
 
-    @cached_property
-    def _select(self) -> Select[*tuple[Any, ...]]:
-        columns = [_format_for_json(self._columns[to_snake(field)]) for field in self._fields]
-        return select(*columns).where(self.is_in_account)
+        entity = inline_constant(self.entity_name) if self.entity_name else row.c.entity
+        payload = select(*map(format_field, self._payload_fields)).correlate(row).subquery()
+        change = select(
+            entity.label("entity"),
+            inline_constant("upsert" if self.entity_name else "delete").label("op"),
+            format_field("id"),
+            format_field("updatedAt"),
+            payload.table_valued().label("payload"),
+        )
+        json = func.row_to_json(change.correlate(row).subquery().table_valued())
+        return select(cast(json, Text)).scalar_subquery()
 
     @cached_property
-    def _select_by_ids(self) -> Select[*tuple[Any, ...]]:
-        return self._select.where(self._has_id)
-
-    @cached_property
-    def _select_by_revision(self) -> Select[*tuple[Any, ...]]:
+    def _select_by_revision(self) -> Select[str]:
         revision = self.model.revision
-        is_in_range = (revision > bindparam("since"), revision <= bindparam("until"))
-        return self._select.where(*is_in_range).order_by(revision)
+        change = self.format_change(self.model.__table__)
+        return select(
+            func.string_agg(change, inline_constant(",")).aggregate_order_by(revision)
+        ).where(self.is_in_account, revision > bindparam("since"), revision <= bindparam("until"))
 
     @cached_property
     def _upsert(self) -> Insert:
-        """INSERT ... SELECT FROM json_to_recordset(:rows): one statement for the whole batch."""
-        columns = {field: self._columns[to_snake(field)] for field in [*self._fields, "revision"]}
+        """One statement that allocates the revisions and writes the whole batch."""
+        table = inspect(self.model)
+        entity_fields = [] if self.entity_name else ["entity"]
+        fields = [*self._payload_fields, *entity_fields, "id", "updatedAt"]
+        targets = {field: table.columns[to_snake(field)] for field in fields}
         rows = (
             func.json_to_recordset(cast(bindparam("rows", type_=Text), JSON))
-            .table_valued(*(column(field, target.type) for field, target in columns.items()))
+            .table_valued(
+                column("revisionOffset", Integer),
+                *(column(field, target.type) for field, target in targets.items()),
+            )
             .render_derived(with_types=True)
         )
-        statement = insert(self.model).from_select(
-            [self._columns.account_id, *columns.values()],
-            select(bindparam("owner_id", type_=Uuid), rows),
-        )
-        return statement.on_conflict_do_update(
-            index_elements=inspect(self.model).primary_key,
+        allocation = ALLOCATE_REVISIONS.cte()
+        first_revision = select(allocation.c.first_revision).scalar_subquery()
+        values = {
+            "account_id": bindparam("owner_id", type_=Uuid),
+            "revision": first_revision + rows.c.revisionOffset,
+            **{target.name: rows.c[field] for field, target in targets.items()},
+        }
+        statement = insert(self.model).from_select(list(values), select(*values.values()))
+        return statement.add_cte(allocation).on_conflict_do_update(
+            index_elements=table.primary_key,
             set_={
-                target.name: statement.excluded[target.name]
-                for target in columns.values()
-                if not target.primary_key
+                name: statement.excluded[name]
+                for name in values
+                if not table.columns[name].primary_key
             },
         )
 
 
 def _format_for_json(source: ColumnElement[Any]) -> ColumnElement[Any]:
-    """Select a column in its wire form, which avoids building UUID and datetime objects."""
-    match source.type:
-        case DateTime():
-            return func.to_char(func.timezone("UTC", source), 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
-        case Date():
-            return func.to_char(cast(source, DateTime), "YYYY-MM-DD")
-        case Uuid():
-            return cast(source, Text)
-        case ARRAY():
-            return cast(source, ARRAY(Text))
-        case _:
-            return source
+    """Give times their wire form. row_to_json already writes every other type in it."""
+    if isinstance(source.type, DateTime):
+        utc_time = func.timezone(inline_constant("UTC"), source)
+        return func.to_char(utc_time, inline_constant('YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'))
+    return source
 
 
 RECORD_TABLES = {

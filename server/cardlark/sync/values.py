@@ -12,6 +12,7 @@ from cardlark.formats import format_timestamp, normalize_email
 MIN_YEAR = 1900
 MAX_YEAR = 2999
 MAX_SAFE_INTEGER = 2**53 - 1
+CANONICAL_TIMESTAMP_LENGTH = len("2027-01-10T09:30:00.000Z")
 
 UUID_PATTERN = "[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}"
 DATE_PATTERN = "[0-9]{4}-[0-9]{2}-[0-9]{2}"
@@ -35,7 +36,8 @@ def _check_year(value: date) -> None:
 def _normalize_timestamp(value: str) -> str:
     parsed = datetime.fromisoformat(value)
     _check_year(parsed)
-    return format_timestamp(parsed)
+    is_canonical = len(value) == CANONICAL_TIMESTAMP_LENGTH and value.endswith("Z")
+    return value if is_canonical else format_timestamp(parsed)
 
 
 def _validate_date(value: str) -> str:

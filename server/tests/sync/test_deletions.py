@@ -108,6 +108,25 @@ def test_child_created_and_deleted_in_one_batch_stores_no_records(app, client):
         assert db.session.scalar(select(func.count()).select_from(Trial)) == 0
 
 
+def test_id_of_a_record_erased_with_its_child_is_free_in_the_same_batch(client, child):
+    trial = build_upsert("trial")
+    sibling_trial = build_upsert("trial", trial["id"], childId=SIBLING_ID)
+    push(client, trial, build_upsert("child", SIBLING_ID))
+
+    push(client, build_deletion(child), sibling_trial)
+
+    assert pull_entity(client, "trial") == [sibling_trial]
+
+
+def test_tombstone_does_not_block_another_entity_with_the_same_id(client, child):
+    event = build_upsert("abcEvent")
+    push(client, build_deletion(build_upsert("trial", event["id"])))
+
+    push(client, event)
+
+    assert pull_entity(client, "abcEvent") == [event]
+
+
 def test_deleting_an_image_signals_its_storage_key(client, child, deleted_storage_keys):
     image = build_upsert("image", storageKey="deleted")
     push(client, image, build_upsert("image", storageKey="kept"))
