@@ -5,6 +5,7 @@ import {getChanges} from '~/http/syncApi';
 import {restoreManualStatus} from '~/services/manualStatus';
 import {getChangeKey, isDayEntity} from '~/store/persistence/entities';
 import {getDayKey} from '~/store/persistence/keys';
+import {ACTIVE_SESSION_KEY} from '~/store/session/sessionKeys';
 
 import {storeEpoch} from './epoch';
 import {queueEvaluation} from './pendingEvaluation';
@@ -15,8 +16,8 @@ import {CURSOR_KEY, HAS_PULLED_KEY} from './syncKeys';
 const SLICE_SIZE = 200;
 const DAY_UPSERT_SLICE_SIZE = 450;
 
-/** Long enough for a slow device to paint the result of a tap. */
-const PAINT_DELAY_MS = 100;
+/** Long enough for a slow device to store and paint a tap between two slices. */
+const SESSION_PAUSE_MS = 250;
 
 /** With this many changes left, a pull would keep the thread busy for a noticeable time. */
 const LONG_PULL_CHANGE_COUNT = 1000;
@@ -76,17 +77,11 @@ const setValueIfChanged = (transaction, key, value) => {
 const applySlice = (database, slice) =>
   database.runTransaction(transaction => applyChanges(transaction, slice));
 
-const countOutboxEntries = database =>
-  database.runExclusive((_snapshot, storage) => storage.countKeys('outbox'));
-
-/** Stores one slice of a long pull. If a local change was waiting for it, that change is painted before the next. */
+/** Stores one slice of a long pull. During a session it then pauses, so that a tap waits for one slice at most. */
 const applyPacedSlice = async (database, slice) => {
-  const [entryCount] = await Promise.all([
-    countOutboxEntries(database),
-    applySlice(database, slice),
-  ]);
-  if ((await countOutboxEntries(database)) > entryCount) {
-    await new Promise(resolve => setTimeout(resolve, PAINT_DELAY_MS));
+  await applySlice(database, slice);
+  if (await database.runExclusive(({values}) => values[ACTIVE_SESSION_KEY])) {
+    await new Promise(resolve => setTimeout(resolve, SESSION_PAUSE_MS));
   }
 };
 
