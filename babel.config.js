@@ -1,6 +1,11 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
+    // Must be first. It memoizes only the functions marked 'use memo', and fails the build if it cannot.
+    [
+      'react-compiler',
+      {compilationMode: 'annotation', panicThreshold: 'all_errors'},
+    ],
     [
       'module-resolver',
       {cwd: __dirname, alias: {'~testing': './testing', '~': './src'}},

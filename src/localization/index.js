@@ -1,4 +1,5 @@
 import i18next from 'i18next';
+import memoize from 'lodash/memoize';
 
 import * as en from './en';
 
@@ -11,5 +12,9 @@ const i18n = i18next.createInstance({
 });
 i18n.init();
 
+const translate = i18n.getFixedT('en');
+const translateConstant = memoize(translate, String);
+
 /** Returns the text at `key`, such as `t('common.save')`. Keys with `_one` and `_other` take `count`. */
-export const t = i18n.getFixedT('en');
+export const t = (key, options) =>
+  options ? translate(key, options) : translateConstant(key);

@@ -16,6 +16,8 @@ export const Button = ({
   style,
   ...props
 }) => {
+  'use memo';
+
   const {color, ...variantStyle} = BUTTON_VARIANTS[variant];
   return (
     <Touchable

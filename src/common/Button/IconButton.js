@@ -13,6 +13,8 @@ export const IconButton = ({
   style,
   ...props
 }) => {
+  'use memo';
+
   const {color, ...variantStyle} = BUTTON_VARIANTS[variant];
   return (
     <Touchable

@@ -8,6 +8,8 @@ import {ROUTES} from '~/navigation/routes';
 
 /** The child's avatar, which opens Child Form. */
 export const ChildAvatarButton = ({size}) => {
+  'use memo';
+
   const child = useChild();
   const navigation = useNavigation();
   return (

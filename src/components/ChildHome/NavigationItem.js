@@ -12,6 +12,8 @@ export const NavigationItem = ({
   style,
   ...props
 }) => {
+  'use memo';
+
   const color = isSelected ? colors.textInverse : colors.navigationText;
   return (
     <Touchable

@@ -19,6 +19,8 @@ import {useLibraryIndexing} from './useLibraryIndexing';
 const NO_FILTERS = {query: '', domain: null, level: null};
 
 export const Library = ({navigation}) => {
+  'use memo';
+
   const {hasTwoPanes} = useLayout();
   const program = useProgram();
   const [filters, setFilters] = useState(NO_FILTERS);

@@ -23,17 +23,22 @@ const FilterRow = props => (
   </View>
 );
 
-export const LevelFilter = ({level, onChange}) => (
-  <FilterRow
-    label={t('library.level')}
-    options={LEVEL_OPTIONS}
-    value={level}
-    onChange={value => onChange({level: value})}
-  />
-);
+export const LevelFilter = ({level, onChange}) => {
+  'use memo';
+  return (
+    <FilterRow
+      label={t('library.level')}
+      options={LEVEL_OPTIONS}
+      value={level}
+      onChange={value => onChange({level: value})}
+    />
+  );
+};
 
 /** The title, the search field and the domain filter. `onChange` receives the changed part of `filters`. */
 export const LibraryHeader = ({filters, resultCount, onChange, onBack}) => {
+  'use memo';
+
   const {isTablet} = useLayout();
   const searchField = (
     <SearchField

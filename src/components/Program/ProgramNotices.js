@@ -56,6 +56,8 @@ const FirstSession = ({name}) => {
 
 /** What the child's history calls for: a first session, or what needs attention. */
 export const ProgramNotices = ({program}) => {
+  'use memo';
+
   const child = useChild();
   const hasHistoryFailed = useSelector(selectHasHistoryFailed);
   const aggregates = useFocusedSelector(state =>

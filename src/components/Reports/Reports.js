@@ -21,6 +21,8 @@ import {EmptyDay} from './EmptyDay';
 import {useDayEvents} from './useDayEvents';
 
 const FocusedReports = () => {
+  'use memo';
+
   const child = useChild();
   const today = useToday();
   const [date, setDate] = useState(today);

@@ -31,6 +31,8 @@ const ToolButton = memo(({icon: Icon, label, isWide, onPress}) => (
 ));
 
 const ScoreButton = ({result, prompt, isTablet, ...props}) => {
+  'use memo';
+
   const Icon = RESULT_ICONS[result];
   const resultLabel = t(`teaching.results.${result}`);
   const promptLabel =

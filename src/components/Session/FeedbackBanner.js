@@ -23,6 +23,8 @@ const APPEARANCES = {
 };
 
 const BannerAction = ({childId, onRepeat, onChoose}) => {
+  'use memo';
+
   const reinforcer = useSelector(state =>
     selectValue(state, getLastReinforcerKey(childId)),
   );
@@ -43,6 +45,8 @@ const BannerAction = ({childId, onRepeat, onChoose}) => {
 
 /** Shows `feedback`. While a reinforcer is owed, one tap records the child's last one again. */
 export const FeedbackBanner = memo(({feedback, session, ...actionProps}) => {
+  'use memo';
+
   const {icon: Icon, tone} = APPEARANCES[feedback.type];
   const message = formatFeedback(feedback, session.schedule);
 

@@ -48,6 +48,8 @@ const Instruction = ({turn}) => {
 };
 
 const AnswerToggle = ({isShown, onPress}) => {
+  'use memo';
+
   const {isTablet} = useLayout();
   const Icon = isShown ? EyeOff : Eye;
   const label = t(isShown ? 'session.hideAnswer' : 'session.showAnswer');
@@ -65,6 +67,8 @@ const AnswerToggle = ({isShown, onPress}) => {
 
 /** What to say, with the answer on request, and Skip. `children` go before Skip. */
 export const InstructionRow = memo(({turn, isDisabled, onSkip, children}) => {
+  'use memo';
+
   const {isTablet} = useLayout();
   const [answerTurnIndex, setAnswerTurnIndex] = useState(null);
   const {card, presentation} = turn.stimulus;

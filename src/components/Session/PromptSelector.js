@@ -15,32 +15,35 @@ import {controlStyles as styles} from './controlStyles';
 
 const PHONE_COLUMN_COUNT = 3;
 
-const PromptButton = ({level, isSelected, isLastUsed, ...props}) => {
-  const {isTablet} = useLayout();
-  const label = t(`teaching.prompts.${level}`);
-  return (
-    <Touchable
-      role="radio"
-      aria-label={label}
-      aria-checked={isSelected}
-      accessibilityHint={isLastUsed ? t('session.lastPrompt') : undefined}
-      style={[
-        styles.promptButton,
-        isTablet && styles.tabletPromptButton,
-        isSelected && styles.selectedPromptButton,
-      ]}
-      {...props}>
-      <Text
-        adjustsFontSizeToFit
-        variant={isTablet ? 'label' : 'small'}
-        color={isSelected ? colors.textInverse : colors.textPrimary}
-        numberOfLines={1}>
-        {label}
-      </Text>
-      {isLastUsed && <View style={styles.lastPromptMark} />}
-    </Touchable>
-  );
-};
+const PromptButton = memo(
+  ({level, isSelected, isLastUsed, isDisabled, onSelect}) => {
+    const {isTablet} = useLayout();
+    const label = t(`teaching.prompts.${level}`);
+    return (
+      <Touchable
+        role="radio"
+        aria-label={label}
+        aria-checked={isSelected}
+        accessibilityHint={isLastUsed ? t('session.lastPrompt') : undefined}
+        style={[
+          styles.promptButton,
+          isTablet && styles.tabletPromptButton,
+          isSelected && styles.selectedPromptButton,
+        ]}
+        disabled={isDisabled}
+        onPress={() => onSelect(level)}>
+        <Text
+          adjustsFontSizeToFit
+          variant={isTablet ? 'label' : 'small'}
+          color={isSelected ? colors.textInverse : colors.textPrimary}
+          numberOfLines={1}>
+          {label}
+        </Text>
+        {isLastUsed && <View style={styles.lastPromptMark} />}
+      </Touchable>
+    );
+  },
+);
 
 /** The six prompt levels. A dot marks `lastPrompt`. A baseline session has none to choose. */
 export const PromptSelector = memo(
@@ -69,8 +72,8 @@ export const PromptSelector = memo(
                 level={level}
                 isSelected={level === prompt}
                 isLastUsed={level === lastPrompt}
-                disabled={isDisabled}
-                onPress={() => onChange(level)}
+                isDisabled={isDisabled}
+                onSelect={onChange}
               />
             ))}
           </View>

@@ -18,6 +18,8 @@ export const SessionFrame = ({
   renderInstruction,
   children,
 }) => {
+  'use memo';
+
   const {isTablet, isWide, hasSideControls, hasBannerInTopBar, handedRow} =
     useSessionLayout();
   return (

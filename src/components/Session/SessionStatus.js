@@ -12,24 +12,29 @@ import {colors} from '~/theme';
 
 import {styles} from './styles';
 
-const Confirmation = ({badge: {label, icon: Icon, tone}}) => (
-  <View
-    role="status"
-    style={[styles.confirmation, {backgroundColor: tone.tint}]}>
-    <Icon size={16} color={tone.text} strokeWidth={2.5} />
-    <Text
-      adjustsFontSizeToFit
-      variant="small"
-      color={tone.text}
-      numberOfLines={1}
-      style={styles.shrinkable}>
-      {label}
-    </Text>
-  </View>
-);
+const Confirmation = ({badge: {label, icon: Icon, tone}}) => {
+  'use memo';
+  return (
+    <View
+      role="status"
+      style={[styles.confirmation, {backgroundColor: tone.tint}]}>
+      <Icon size={16} color={tone.text} strokeWidth={2.5} />
+      <Text
+        adjustsFontSizeToFit
+        variant="small"
+        color={tone.text}
+        numberOfLines={1}
+        style={styles.shrinkable}>
+        {label}
+      </Text>
+    </View>
+  );
+};
 
 /** The session's clock and trial count. The latest `confirmation` covers them until its deadline. */
 export const SessionStatus = ({session, trialCount, confirmation}) => {
+  'use memo';
+
   const {isTablet} = useLayout();
   const elapsedSec = getElapsedSec(session, useNow());
   const isConfirming = useCountdown(confirmation?.deadlineMs ?? 0) > 0;

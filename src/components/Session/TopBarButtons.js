@@ -31,6 +31,8 @@ export const EndButton = memo(({isComplete, onPress}) => {
 
 /** Counts down to `deadlineMs` (epoch milliseconds), and is disabled from then on. */
 export const UndoButton = ({deadlineMs, isDisabled, onPress}) => {
+  'use memo';
+
   const {isTablet} = useLayout();
   const seconds = useCountdown(deadlineMs);
   const label =

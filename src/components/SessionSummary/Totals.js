@@ -9,8 +9,16 @@ import {countTrials} from '~/services/dayAggregate';
 
 import {styles} from './styles';
 
+const MAX_THREE_COLUMN_FONT_SCALE = 1.1;
+
 export const Totals = ({records}) => {
-  const {isTablet} = useLayout();
+  'use memo';
+
+  const {isTablet, fontScale} = useLayout();
+  const phoneStyle =
+    fontScale > MAX_THREE_COLUMN_FONT_SCALE
+      ? styles.halfTotal
+      : styles.thirdTotal;
   const counts = countTrials(records.trials);
   const totals = {
     trials: records.trials.length,
@@ -26,7 +34,7 @@ export const Totals = ({records}) => {
           <View
             key={name}
             accessible
-            style={[styles.total, !isTablet && styles.phoneTotal]}>
+            style={[styles.total, !isTablet && phoneStyle]}>
             <Text variant="title">{value}</Text>
             <Text variant="caption">
               {t(`sessionSummary.totals.${name}`, {count: value})}

@@ -38,6 +38,8 @@ const listFilterOptions = cards => {
 
 /** A skill's status filter, its cards with their menu, and the buttons that add cards. The param `cardId` opens a menu. */
 export const SkillCards = ({skill, cards, isAddPrimary = false}) => {
+  'use memo';
+
   const navigation = useNavigation();
   const {params} = useRoute();
   const {isTablet} = useLayout();

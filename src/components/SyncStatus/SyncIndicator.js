@@ -13,6 +13,8 @@ const MAX_LABEL_SCALE = 1.2;
 
 /** The sync state as a button that opens the Sync screen. It is for a navy background unless `isOnLight`. */
 export const SyncIndicator = ({isInline = false, isOnLight = false, style}) => {
+  'use memo';
+
   const navigation = useNavigation();
   const {
     status,
