@@ -7,6 +7,9 @@ import {useLayout} from '~/hooks/useLayout';
 import {t} from '~/localization';
 import {spacing} from '~/theme';
 
+/** The header does not scroll, so its height is taken from the content. */
+export const MAX_SUBTITLE_SCALE = 1.2;
+
 /** A screen's title row. `children` are its actions. */
 export const ScreenHeader = ({title, subtitle, onBack, children}) => {
   const {isTablet, gutter} = useLayout();
@@ -25,7 +28,14 @@ export const ScreenHeader = ({title, subtitle, onBack, children}) => {
         <Heading variant={isTablet ? 'title' : 'subtitle'} numberOfLines={2}>
           {title}
         </Heading>
-        {subtitle && <Text variant="caption">{subtitle}</Text>}
+        {subtitle && (
+          <Text
+            variant="caption"
+            numberOfLines={3}
+            maxFontSizeMultiplier={MAX_SUBTITLE_SCALE}>
+            {subtitle}
+          </Text>
+        )}
       </View>
       {children}
     </View>

@@ -3,7 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import {View} from 'react-native';
 
 import {IconButton} from '~/common/Button/IconButton';
-import {ScreenHeader} from '~/common/Screen/ScreenHeader';
+import {MAX_SUBTITLE_SCALE, ScreenHeader} from '~/common/Screen/ScreenHeader';
 import {TabScreen} from '~/common/Screen/TabScreen';
 import {Heading, Text} from '~/common/Text/Text';
 import {SyncIndicator} from '~/components/SyncStatus/SyncIndicator';
@@ -31,7 +31,9 @@ const PhoneHeader = ({child, subtitle, actions}) => {
         <ChildAvatarButton size={44} />
         <View style={styles.phoneTitles}>
           <Heading numberOfLines={1}>{child.firstName}</Heading>
-          <Text variant="caption">{subtitle}</Text>
+          <Text variant="caption" maxFontSizeMultiplier={MAX_SUBTITLE_SCALE}>
+            {subtitle}
+          </Text>
         </View>
         <SyncIndicator isOnLight style={styles.phoneSync} />
       </View>

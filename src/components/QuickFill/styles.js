@@ -5,7 +5,8 @@ import {colors, spacing} from '~/theme';
 const divider = {borderTopWidth: 1, borderTopColor: colors.divider};
 
 export const styles = StyleSheet.create({
-  manageButton: {paddingHorizontal: spacing.sm},
+  // Enlarged text wraps here, and leaves the sheet's title its width.
+  manageButton: {maxWidth: 128, paddingHorizontal: spacing.sm},
   // A fixed height keeps the tabs still while the lists change length.
   manageSheet: {height: 720},
   form: {gap: spacing.xs},

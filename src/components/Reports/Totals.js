@@ -8,6 +8,9 @@ import {formatNumber, formatShare} from '~/localization/formatNumber';
 
 import {styles} from './styles';
 
+/** "Independent" fits half of a 360-point window up to this scale. */
+const MAX_LABEL_SCALE = 1.4;
+
 const listTotals = summary => [
   {
     value: formatNumber(summary.totalTrialCount),
@@ -45,7 +48,9 @@ export const Totals = ({summary}) => {
           aria-label={`${value} ${label}`}
           style={styles.total}>
           <Text variant="subtitle">{value}</Text>
-          <Text variant="caption">{label}</Text>
+          <Text variant="caption" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+            {label}
+          </Text>
         </View>
       ))}
     </View>

@@ -14,7 +14,8 @@ export const styles = StyleSheet.create({
   sidePane: {width: 380},
   totals: {flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md},
   total: {minWidth: '20%', alignItems: 'center'},
-  phoneTotal: {minWidth: '33.33%'},
+  thirdTotal: {minWidth: '33.33%'},
+  halfTotal: {minWidth: '50%'},
   celebration: {
     padding: spacing.tile,
     gap: spacing.lg,
