@@ -17,13 +17,28 @@ export const selectImageSource = (state, imageKey) =>
   selectImageSources(state)[imageKey] ??
   null;
 
-/** Selects the images whose file is on this device and not on the server. */
+/**
+ * Selects the images whose file is on this device and not on the server, each with the `child` and `card` that
+ * reference it. `card` is undefined for a child's photo. An image that its card or child dropped is omitted.
+ */
 export const selectPendingUploads = createSelector(
-  [selectImagesById, selectImageSources],
-  (imagesById, sources) =>
-    Object.values(imagesById).filter(
-      image => image.storageKey === null && image.id in sources,
-    ),
+  [
+    selectImagesById,
+    selectImageSources,
+    state => selectRecordsById(state, 'child'),
+    state => selectRecordsById(state, 'card'),
+  ],
+  (imagesById, sources, childrenById, cardsById) =>
+    Object.values(imagesById)
+      .filter(image => image.storageKey === null && image.id in sources)
+      .map(image => ({
+        ...image,
+        child: childrenById[image.childId],
+        card: Object.values(cardsById).find(
+          card => !card.archivedAt && getCardImageKeys(card).includes(image.id),
+        ),
+      }))
+      .filter(({id, child, card}) => child && (card || child.photoKey === id)),
 );
 
 /** Selects the number of pending uploads that have no reported failure. */
@@ -32,29 +47,13 @@ export const selectActiveUploadCount = createSelector(
   (images, errorCodes) => images.filter(({id}) => !(id in errorCodes)).length,
 );
 
-/**
- * Selects {id, code, child, card} for each failed upload. `card` is undefined for a child's photo.
- * An image that its card or child no longer references is omitted.
- */
+/** Selects {id, code, child, card} for each failed upload. */
 export const selectFailedUploads = createSelector(
-  [
-    selectPendingUploads,
-    selectUploadErrorCodes,
-    state => selectRecordsById(state, 'child'),
-    state => selectRecordsById(state, 'card'),
-  ],
-  (images, errorCodes, childrenById, cardsById) =>
+  [selectPendingUploads, selectUploadErrorCodes],
+  (images, errorCodes) =>
     images
       .filter(({id}) => id in errorCodes)
-      .map(({id, childId}) => ({
-        id,
-        code: errorCodes[id],
-        child: childrenById[childId],
-        card: Object.values(cardsById).find(
-          card => !card.archivedAt && getCardImageKeys(card).includes(id),
-        ),
-      }))
-      .filter(({id, child, card}) => child && (card || child.photoKey === id)),
+      .map(({id, child, card}) => ({id, code: errorCodes[id], child, card})),
 );
 
 /** Selects the images whose file is on the server and not on this device. */

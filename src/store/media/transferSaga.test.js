@@ -60,6 +60,19 @@ const addSyncedPhoto = async () => {
 };
 
 describe('an upload', () => {
+  it('is not sent for a photo that was removed offline', async () => {
+    device.network.isOnline = false;
+    await addCardPhoto(device);
+    await saveCardImage(device, null);
+    const keptImageId = await addCardPhoto(device);
+
+    device.network.isOnline = true;
+    await device.sync();
+    await waitForStorageKey(device, keptImageId, 'key-1');
+
+    expect(server.storageKeys.size).toBe(1);
+  });
+
   it('waits offline while the local file shows, and runs on reconnection', async () => {
     device.network.isOnline = false;
     const imageId = await addCardPhoto(device);
