@@ -1,6 +1,6 @@
-import {useNavigation} from '@react-navigation/native';
+import {useFocusEffect, useNavigation} from '@react-navigation/native';
 import UserX from 'lucide-react-native/icons/user-x';
-import {useEffect} from 'react';
+import {useCallback} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {Button} from '~/common/Button/Button';
@@ -37,9 +37,12 @@ export const ChildScope = ({childId, children}) => {
   const dispatch = useDispatch();
   const child = useSelector(state => selectRecord(state, 'child', childId));
 
-  useEffect(() => {
-    dispatch(historyRequested(childId));
-  }, [dispatch, childId]);
+  // Redux holds one child's history, and a screen above this one can have loaded another's.
+  useFocusEffect(
+    useCallback(() => {
+      dispatch(historyRequested(childId));
+    }, [dispatch, childId]),
+  );
 
   return child ? (
     <ChildContext value={child}>{children}</ChildContext>

@@ -16,14 +16,17 @@ import {t} from '~/localization';
 import {formatPastDay} from '~/localization/formatDate';
 import {STATUSES} from '~/services/constants';
 import {countCardsByStatus} from '~/services/program';
-import {selectLastTrialDate} from '~/store/history/historySelectors';
+import {
+  selectLastTrialDate,
+  selectMayHaveOlderDays,
+} from '~/store/history/historySelectors';
 import {selectProgram} from '~/store/records/recordsSelectors';
 import {colors} from '~/theme';
 import {parseLocalDate} from '~/utils/dates';
 
 import {styles} from './styles';
 
-const formatActivity = (todayTrialCount, lastTrialDate) => {
+const formatActivity = ({todayTrialCount, lastTrialDate, mayHaveOlderDays}) => {
   if (todayTrialCount > 0) {
     return t('teaching.trialsToday', {count: todayTrialCount});
   }
@@ -31,7 +34,7 @@ const formatActivity = (todayTrialCount, lastTrialDate) => {
     ? t('children.lastSession', {
         day: formatPastDay(parseLocalDate(lastTrialDate)),
       })
-    : t('children.noSessions');
+    : t(mayHaveOlderDays ? 'children.noRecentSessions' : 'children.noSessions');
 };
 
 export const ChildTile = ({child, onOpen, onEdit}) => {
@@ -39,6 +42,9 @@ export const ChildTile = ({child, onOpen, onEdit}) => {
   const program = useSelector(state => selectProgram(state, child.id));
   const lastTrialDate = useSelector(state =>
     selectLastTrialDate(state, child.id),
+  );
+  const mayHaveOlderDays = useSelector(state =>
+    selectMayHaveOlderDays(state, child.id),
   );
   const todayTrialCount = useTodayTrialCount(child.id);
   const statusCounts = countCardsByStatus(program.flatMap(({cards}) => cards));
@@ -72,7 +78,7 @@ export const ChildTile = ({child, onOpen, onEdit}) => {
         </View>
         <View style={styles.activity}>
           <Text style={styles.activityText}>
-            {formatActivity(todayTrialCount, lastTrialDate)}
+            {formatActivity({todayTrialCount, lastTrialDate, mayHaveOlderDays})}
           </Text>
           <ChevronRight size={20} color={colors.textPrimary} />
         </View>

@@ -11,6 +11,7 @@ export const children = {
   skillCount_other: '{{count}} active skills',
   lastSession: 'Last session {{day}}',
   noSessions: 'No sessions yet',
+  noRecentSessions: 'No recent sessions',
   removedTitle: 'This child was deleted',
   removedMessage: 'The profile and its records were deleted on another device.',
   backToChildren: 'Back to Children',

@@ -2,6 +2,8 @@ import {createSelector, lruMemoize} from '@reduxjs/toolkit';
 
 import {indexCardHistory} from '~/services/cardHistory';
 
+import {RECENT_DAY_COUNT} from './historySlice';
+
 const NO_AGGREGATES = [];
 
 /** Selects all day aggregates of `childId`, oldest first, or null until they are loaded. */
@@ -30,3 +32,7 @@ export const selectLastTrialDate = (state, childId) =>
   selectRecentAggregates(state, childId).findLast(
     aggregate => aggregate.totalTrialCount > 0,
   )?.localDate ?? null;
+
+/** Selects whether the child can have days before the recent ones. */
+export const selectMayHaveOlderDays = (state, childId) =>
+  selectRecentAggregates(state, childId).length === RECENT_DAY_COUNT;
