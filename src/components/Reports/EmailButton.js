@@ -10,6 +10,7 @@ import {useLayout} from '~/hooks/useLayout';
 import {t} from '~/localization';
 import {formatLocalDate} from '~/localization/formatDate';
 import {sendReport} from '~/store/reports/reportsActions';
+import {showToast} from '~/utils/toast';
 
 import {RecipientsDialog} from './RecipientsDialog';
 import {styles} from './styles';
@@ -27,7 +28,11 @@ export const EmailButton = ({date, reportSend, disabled}) => {
   const requestEmail = () => {
     if (child.reportRecipients.length === 0) {
       setDialog('recipients');
-    } else if (reportSend?.status !== 'pending' && reportSend?.sentCount > 0) {
+    } else if (reportSend?.status === 'pending' && !reportSend.isLocal) {
+      // The request reuses the pending id, so it sends nothing new unless the server has lost the report.
+      queueEmail();
+      showToast(t('reports.email.alreadySending'));
+    } else if (reportSend?.sentCount > 0) {
       setDialog('resend');
     } else {
       setDialog('send');

@@ -92,6 +92,8 @@ export const reports = {
     offline_other:
       'This report goes to {{count}} people as soon as you’re back online.',
     sending: 'This report is on its way.',
+    alreadySending:
+      'This report is on its way. You can email a new copy once it’s sent.',
     retrying: 'The email hasn’t gone through yet. We’ll keep trying.',
     sent_one: 'Sent to 1 person on {{date}} at {{time}}.',
     sent_other: 'Sent to {{count}} people on {{date}} at {{time}}.',
