@@ -17,11 +17,11 @@ export const useCardSummaries = records => {
   );
 
   return useMemo(() => {
-    // A deleted card or skill is only archived, so its record still exists.
-    const entries = records.session.cardIds.map(id => {
+    // A deleted card or skill is only archived, but discarding a refused one erases it.
+    const entries = records.session.cardIds.flatMap(id => {
       const card = cardsById[id];
-      const skill = skillsById[card.skillId];
-      return {card, skill, criteria: getCriteria(child, skill)};
+      const skill = skillsById[card?.skillId];
+      return skill ? {card, skill, criteria: getCriteria(child, skill)} : [];
     });
     return (
       getSessionAggregates &&
