@@ -89,7 +89,7 @@ export const LibraryPictureSheet = ({
       />
       {isFull && (
         <Text variant="caption" aria-live="polite">
-          {t('pictures.library.room', {count: maxCount})}
+          {t('pictures.library.remainingCount', {count: maxCount})}
         </Text>
       )}
       {images.length === 0 ? (

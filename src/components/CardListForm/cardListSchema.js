@@ -26,9 +26,6 @@ const findInstructionError = ({lineType, instruction}) => {
 const findLineCountError = (lineCount, existingCardCount) => {
   const max = MAX_CARDS_PER_SKILL;
   const freeCount = Math.max(0, max - existingCardCount);
-  if (lineCount === 0) {
-    return t('cardListForm.allDuplicates');
-  }
   return lineCount > freeCount
     ? t('cardListForm.tooManyLines', {max, freeCount, lineCount})
     : null;
@@ -80,6 +77,9 @@ export const createCardListSchema = existingCards =>
         lineCards,
         createDuplicatePredicate(existingCards, values.lineType),
       );
+      if (cards.length === 0) {
+        return rejectField('list', t('cardListForm.allDuplicates'));
+      }
       const listError =
         lineCards
           .map((card, index) => findCardError(card, lines[index].lineNumber))

@@ -130,7 +130,7 @@ describe('a line that matches an existing card', () => {
     expect(
       parseList({list: 'claps'}, existingCards).error.issues,
     ).toMatchObject([
-      {message: 'This skill already has every card in this list.'},
+      {message: 'This skill already has a card for every line in this list.'},
     ]);
   });
 

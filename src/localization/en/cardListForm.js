@@ -20,7 +20,7 @@ export const cardListForm = {
     instruction: 'Clap your hands | Claps\nStand up | Stands up',
   },
   listRequired: 'Type or paste at least one line.',
-  allDuplicates: 'This skill already has every card in this list.',
+  allDuplicates: 'This skill already has a card for every line in this list.',
   lineTooLong:
     'Line {{lineNumber}} is too long. Use {{max}} characters or fewer.',
   lineWithoutInstruction:

@@ -21,8 +21,8 @@ export const pictures = {
     add_zero: 'Add pictures',
     add_one: 'Add 1 picture',
     add_other: 'Add {{count}} pictures',
-    room_one: 'This card has room for 1 more picture.',
-    room_other: 'This card has room for {{count}} more pictures.',
+    remainingCount_one: 'This card has room for 1 more picture.',
+    remainingCount_other: 'This card has room for {{count}} more pictures.',
     emptyTitle: 'No pictures match',
     emptyMessage:
       'Try a simpler word, or add your own picture with the camera, from your photos or from a web address.',
