@@ -1,4 +1,5 @@
 const {addChild, getChildTile} = require('./steps/children');
+const {getButton} = require('./steps/session');
 const {
   expect,
   readStoredKeys,
@@ -58,7 +59,7 @@ test('deletes a child after confirmation', async ({page}) => {
   await page.getByRole('button', {name: 'Edit Maya'}).click();
   await page.getByRole('textbox', {name: 'First name'}).fill('Unsaved');
   await page.getByRole('button', {name: 'Delete child'}).click();
-  await page.getByRole('button', {name: 'Delete', exact: true}).click();
+  await getButton(page, 'Delete').click();
   await expect(page.getByText('Add your first child.')).toBeVisible();
   await expect(getChildTile(page, 'Maya')).toBeHidden();
   expect(await readStoredKeys(page, 'record/')).toEqual([]);

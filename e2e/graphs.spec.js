@@ -10,6 +10,7 @@ const {
   createProgramRecords,
   getPastDate,
 } = require('./steps/seed');
+const {getButton} = require('./steps/session');
 const {openSeededProgram} = require('./steps/sessionProgram');
 const {expect, goOffline, test} = require('./support');
 
@@ -53,7 +54,7 @@ test('reopens a saved graph after a relaunch', async ({page}) => {
 test('deletes a saved graph', async ({page}) => {
   await page.getByRole('button', {name: 'Save graph'}).click();
   await page.getByRole('button', {name: 'Delete graph: '}).click();
-  await page.getByRole('button', {name: 'Delete', exact: true}).click();
+  await getButton(page, 'Delete').click();
   await expect(
     page.getByText('Save a graph and it appears here'),
   ).toBeVisible();

@@ -1,4 +1,5 @@
 const {addChild, getChildTile} = require('./steps/children');
+const {getButton} = require('./steps/session');
 const {getWrongCode, requestCode, submitCode} = require('./steps/signIn');
 const {
   API_URL,
@@ -45,9 +46,7 @@ test('sends a new code on request', async ({page, email}) => {
     page.getByRole('button', {name: 'Send a new code in'}),
   ).toBeDisabled();
   await page.clock.fastForward(30000);
-  await page
-    .getByRole('button', {name: 'Send a new code', exact: true})
-    .click();
+  await getButton(page, 'Send a new code').click();
   await expect(page.getByText('A new code is on its way.')).toBeVisible();
   await submitCode(page, await readSignInCode(email, 2));
   await expect(page.getByRole('heading', {name: 'Children'})).toBeVisible();

@@ -13,6 +13,7 @@ const {
   factories,
   getPastDate,
 } = require('../steps/seed');
+const {getButton} = require('../steps/session');
 const {openSeededProgram} = require('../steps/sessionProgram');
 const {signInToDemo} = require('../steps/sync');
 const {
@@ -28,8 +29,7 @@ const {captureScreen} = require('./capture');
 const LONG_TEXT =
   'Pushed the whole tray of picture cards off the table and crawled underneath it, refusing to come out';
 
-const closeDialog = page =>
-  page.getByRole('button', {name: 'Close', exact: true}).last().click();
+const closeDialog = page => getButton(page, 'Close').last().click();
 
 const fillRecipients = (page, text) =>
   page.getByRole('textbox', {name: 'Report recipients'}).fill(text);
@@ -56,11 +56,11 @@ test('Reports and the email', async ({page, email}) => {
 
   await page.getByRole('button', {name: /^(Add|Edit) recipients$/}).click();
   await fillRecipients(page, recipient);
-  await page.getByRole('button', {name: 'Save', exact: true}).click();
+  await getButton(page, 'Save').click();
   await goOffline(page);
   await getEmailButton(page).click();
   await captureScreen(page, 'reports-send');
-  await page.getByRole('button', {name: 'Send', exact: true}).click();
+  await getButton(page, 'Send').click();
   await page
     .getByRole('button', {name: /\d+ of \d+$/})
     .first()

@@ -1,3 +1,5 @@
+const {getButton} = require('./session');
+
 const requestCode = async (page, email) => {
   await page.getByRole('textbox', {name: 'Email', exact: true}).fill(email);
   await page.getByRole('button', {name: 'Send code'}).click();
@@ -5,7 +7,7 @@ const requestCode = async (page, email) => {
 
 const submitCode = async (page, code) => {
   await page.getByRole('textbox', {name: '6-digit code'}).fill(code);
-  await page.getByRole('button', {name: 'Sign in', exact: true}).click();
+  await getButton(page, 'Sign in').click();
 };
 
 /** Returns a well-formed code that differs from `code`. */
