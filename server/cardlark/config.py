@@ -12,8 +12,8 @@ TRUSTED_PROXY_COUNT = 0
 SQLALCHEMY_ENGINE_OPTIONS = {
     "hide_parameters": True,
     "pool_recycle": 300,  # Before a firewall drops the idle connection.
-    "pool_size": 10,
-    "max_overflow": 5,
+    "pool_size": 15,
+    "max_overflow": 0,  # An overflow connection is opened and closed at each burst of requests.
     "pool_timeout": 15,
     # No prepared statements: a plan cached while a table was small would keep scanning all of it.
     "connect_args": {"connect_timeout": 5, "prepare_threshold": None},
