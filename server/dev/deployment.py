@@ -8,9 +8,10 @@ from typing import Any, LiteralString
 import psutil
 import psycopg
 import redis
+from sqlalchemy import make_url
 
 from dev.app import DATABASE_URL, HOST
-from dev.database import create_temporary_database
+from dev.database import EMPTY_TEMPLATE_NAME, create_temporary_database
 from dev.mailbox import Mailbox, serve_smtp
 from dev.processes import (
     build_api_command,
@@ -23,13 +24,22 @@ from dev.processes import (
 
 
 class Deployment:
-    """Everything started through it is stopped when `stack` closes."""
+    """Everything started through it is stopped when `stack` closes.
 
-    def __init__(self, stack: ExitStack, directory: Path) -> None:
+    The database is a copy of that of `template`, which saves running the migrations again.
+    """
+
+    def __init__(
+        self, stack: ExitStack, directory: Path, template: "Deployment | None" = None
+    ) -> None:
         self.directory = directory
         self.log_path = directory / "processes.log"
         self.mailbox = Mailbox()
-        self.database_url = stack.enter_context(create_temporary_database(DATABASE_URL))
+        template_name = template.database_name if template else EMPTY_TEMPLATE_NAME
+        self.database_url = stack.enter_context(
+            create_temporary_database(DATABASE_URL, template_name)
+        )
+        self.database_name: str = str(make_url(self.database_url).database)
         self._stack = stack
         self._log = stack.enter_context(self.log_path.open("ab"))
         self._smtp_stack = stack.enter_context(ExitStack())
@@ -46,7 +56,8 @@ class Deployment:
         }
         self.start_redis()
         self.start_smtp()
-        self.run_flask("db", "upgrade")
+        if template is None:
+            self.run_flask("db", "upgrade")
 
     def start_redis(self) -> None:
         options = ["--bind", HOST, "--port", str(self._redis_port), "--dir", str(self.directory)]

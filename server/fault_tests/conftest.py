@@ -9,10 +9,25 @@ from dev.deployment import Deployment
 from dev.factories import build_upsert
 
 
-@pytest.fixture
-def deployment(tmp_path):
+@pytest.fixture(scope="session")
+def shared_bytecode_cache(tmp_path_factory):
+    """Without a cache, each process that a test starts compiles every dependency again."""
+    with pytest.MonkeyPatch.context() as patch:
+        patch.delenv("PYTHONDONTWRITEBYTECODE", raising=False)
+        patch.setenv("PYTHONPYCACHEPREFIX", str(tmp_path_factory.mktemp("bytecode")))
+        yield
+
+
+@pytest.fixture(scope="session")
+def template_deployment(shared_bytecode_cache, tmp_path_factory):
     with ExitStack() as stack:
-        deployment = Deployment(stack, tmp_path)
+        yield Deployment(stack, tmp_path_factory.mktemp("template"))
+
+
+@pytest.fixture
+def deployment(template_deployment, tmp_path):
+    with ExitStack() as stack:
+        deployment = Deployment(stack, tmp_path, template_deployment)
         yield deployment
     print(deployment.log_path.read_text())  # pytest shows it when the test fails.
 

@@ -6,8 +6,7 @@ import pytest
 
 from dev.deployment import kill_process_tree
 from dev.factories import build_report_request
-from dev.processes import wait_until
-from fault_tests.helpers import build_trials, catch_error_response
+from fault_tests.helpers import build_trials, catch_error_response, wait_for_report_field
 
 RECIPIENT = "supervisor@example.com"
 
@@ -26,16 +25,6 @@ def request_report(device):
 def pull_report(device):
     [report] = device.pull_records("reportSend")
     return report["payload"]
-
-
-def wait_for_report_field(device, field, expected_value):
-    """A pull omits a record that the worker rewrites meanwhile, and the next pull has it."""
-
-    def has_expected_value():
-        reports = device.pull_records("reportSend")
-        return [report["payload"][field] for report in reports] == [expected_value]
-
-    wait_until(has_expected_value, timeout_sec=120)
 
 
 def run_scheduled_delivery(deployment, device):

@@ -5,8 +5,7 @@ from threading import Event
 from dev.api_client import ApiClient
 from dev.factories import build_report_request
 from dev.mailbox import read_sign_in_code
-from dev.processes import wait_until
-from fault_tests.helpers import catch_error_response
+from fault_tests.helpers import catch_error_response, wait_for_report_field
 
 
 def test_logs_hold_no_code_token_address_or_name(deployment, device):
@@ -14,7 +13,7 @@ def test_logs_hold_no_code_token_address_or_name(deployment, device):
     deployment.start_worker()
     device.connect_socket(Event().set).disconnect()
     device.request("POST", "/reports/send", json=build_report_request())
-    wait_until(lambda: device.pull_records("reportSend")[0]["payload"]["status"] == "failed")
+    wait_for_report_field(device, "status", "failed")
 
     log = deployment.log_path.read_text()
 
