@@ -36,6 +36,8 @@ const createAppProject = (platformName, testMatch) => ({
 module.exports = {
   // The first test of a screen file also transforms React Native's components.
   testTimeout: 60000,
+  // A worker's heap grows with each file, and freeing 2 GB outlasts the 500 ms that Jest allows a worker to exit.
+  workerIdleMemoryLimit: '512MB',
   projects: [
     createAppProject('ios', ['**/*.test.js']),
     createAppProject('android', ['**/*.screens.test.js']),
