@@ -1,4 +1,4 @@
-const {expect} = require('../support');
+const {expect} = require('@playwright/test');
 
 const getButton = (scope, name) =>
   scope.getByRole('button', {name, exact: true});
