@@ -43,6 +43,7 @@ const Instruction = ({turn}) => {
       sdText={card.sdText}
       style={getInstructionStyle(card.sdText, isTablet)}
       numberOfLines={MAX_LINE_COUNT}
+      maxFontSizeMultiplier={1.2}
     />
   );
 };
