@@ -33,10 +33,15 @@ export const createFakeFiles = () => {
     listFiles: jest.fn(async directory =>
       listFileNames([...contents.keys()], directory),
     ),
-    writeTemporaryFile: jest.fn(async ({name, text}) => {
+    createTemporaryFile: jest.fn(async name => {
       const uri = `file:///temporary/${name}`;
-      temporaryContents.set(uri, text);
-      return uri;
+      temporaryContents.set(uri, '');
+      return {
+        appendText: async text => {
+          temporaryContents.set(uri, temporaryContents.get(uri) + text);
+        },
+        getUri: () => uri,
+      };
     }),
   };
 };

@@ -1,10 +1,10 @@
 import {
+  appendFile,
   copyFile,
   DocumentDirectoryPath,
   downloadFile,
   exists,
   readDir,
-  writeFile,
 } from '@dr.pogodin/react-native-fs';
 import uniqueId from 'lodash/uniqueId';
 
@@ -76,10 +76,12 @@ export const files = {
     return entries.filter(entry => entry.isFile()).map(({name}) => name);
   },
 
-  writeTemporaryFile: async ({name, text}) => {
+  createTemporaryFile: async name => {
     const temporaryPath = getTemporaryPath(name);
     await removeIfExists(temporaryPath);
-    await writeFile(temporaryPath, text, 'utf8');
-    return toFileUri(temporaryPath);
+    return {
+      appendText: text => appendFile(temporaryPath, text, 'utf8'),
+      getUri: () => toFileUri(temporaryPath),
+    };
   },
 };

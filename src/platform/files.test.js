@@ -15,7 +15,6 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
     mockPaths.add(destinationPath);
   },
   unlink: async path => mockPaths.delete(path),
-  writeFile: async path => mockPaths.add(path),
 }));
 
 const downloadImage = () =>
@@ -55,11 +54,19 @@ describe('files.download', () => {
   });
 });
 
-describe('files.writeTemporaryFile', () => {
-  it('returns a valid URI for a name with reserved characters', async () => {
-    expect(
-      await files.writeTemporaryFile({name: 'Zoë A/B #1.csv', text: ''}),
-    ).toBe('file:///caches/Zo%C3%AB%20A-B%20%231.csv');
+describe('files.createTemporaryFile', () => {
+  it('has a valid URI for a name with reserved characters', async () => {
+    const file = await files.createTemporaryFile('Zoë A/B #1.csv');
+
+    expect(file.getUri()).toBe('file:///caches/Zo%C3%AB%20A-B%20%231.csv');
+  });
+
+  it('removes an earlier file of the same name', async () => {
+    mockPaths.add('/caches/data.csv');
+
+    await files.createTemporaryFile('data.csv');
+
+    expect([...mockPaths]).toEqual([]);
   });
 });
 

@@ -3,7 +3,7 @@ import {createStore, delMany, get, keys, set} from 'idb-keyval';
 import {createDownloadError} from '~/platform/createDownloadError';
 import {filterPathsWithin, listFileNames} from '~testing/paths';
 import {FILE_DATABASE_NAME} from '../settingKeys';
-import {createTextUri, readBlob} from './blobs';
+import {readBlob} from './blobs';
 
 const blobStore = createStore(FILE_DATABASE_NAME, 'blobs');
 const urisByPath = new Map();
@@ -50,6 +50,16 @@ export const files = {
 
   listFiles: async directory => listFileNames(await keys(blobStore), directory),
 
-  writeTemporaryFile: async ({text}) =>
-    createTextUri(text, 'application/octet-stream'),
+  createTemporaryFile: async () => {
+    const parts = [];
+    return {
+      appendText: async text => {
+        parts.push(new Blob([text]));
+      },
+      getUri: () =>
+        URL.createObjectURL(
+          new Blob(parts, {type: 'application/octet-stream'}),
+        ),
+    };
+  },
 };

@@ -55,23 +55,24 @@ const createRow = (event, session) => {
   return COLUMNS.map(column => fields[column]);
 };
 
+const formatRows = rows =>
+  rows.length > 0 ? Papa.unparse(rows, CSV_OPTIONS) + LINE_END : '';
+
 /**
- * Builds a CSV of trials, reinforcers and ABC events one day at a time, so that a long export can yield between days.
- * `program` is {skillsById, cardsById}. Pass the days to `addDay` oldest first.
+ * Returns {header, formatDay(day)}, whose texts in order make a CSV of trials, reinforcers and ABC events.
+ * `program` is {skillsById, cardsById}. Pass the days oldest first.
  */
 export const createEventsCsv = program => {
   const sessionsById = new Map();
-  const chunks = [Papa.unparse([Object.values(COLUMN_TITLES)], CSV_OPTIONS)];
   return {
-    addDay: day => {
+    header: BYTE_ORDER_MARK + formatRows([Object.values(COLUMN_TITLES)]),
+    formatDay: day => {
       day.sessions.forEach(session => sessionsById.set(session.id, session));
-      const rows = listDayEvents(day, program)
-        .filter(event => event.entity in FIELD_GETTERS)
-        .map(event => createRow(event, sessionsById.get(event.sessionId)));
-      if (rows.length > 0) {
-        chunks.push(Papa.unparse(rows, CSV_OPTIONS));
-      }
+      return formatRows(
+        listDayEvents(day, program)
+          .filter(event => event.entity in FIELD_GETTERS)
+          .map(event => createRow(event, sessionsById.get(event.sessionId))),
+      );
     },
-    getText: () => BYTE_ORDER_MARK + chunks.join(LINE_END) + LINE_END,
   };
 };

@@ -19,8 +19,7 @@ const PROGRAM = {
 
 const createText = (...days) => {
   const csv = createEventsCsv(PROGRAM);
-  days.map(createDay).forEach(csv.addDay);
-  return csv.getText();
+  return csv.header + days.map(createDay).map(csv.formatDay).join('');
 };
 
 const parseRows = text =>

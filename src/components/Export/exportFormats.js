@@ -16,19 +16,19 @@ export const getExportFileName = (format, child, dateRange) =>
   }).trim();
 
 /**
- * For each format: `needsDay(aggregate)` tells which days to read, and `createWriter(source, dateRange)`
- * returns {addDay(day), writeFile(platform, name)}, the latter resolving to the file's URI.
+ * For each format: `needsDay(aggregate)` tells which days to read, and `createWriter({platform, source, dateRange, name})`
+ * resolves to {addDay(day), finishFile()}, the latter resolving to the file's URI.
  */
 export const EXPORT_FORMATS = {
   pdf: {
     mimeType: 'application/pdf',
     needsDay: aggregate => aggregate.behaviorCounts.length > 0,
-    createWriter: (source, dateRange) => {
+    createWriter: async ({platform, source, dateRange, name}) => {
       const abcEvents = [];
       return {
         addDay: day => abcEvents.push(...day.abcEvents),
-        writeFile: ({printing}, name) =>
-          printing.printToPdf({
+        finishFile: () =>
+          platform.printing.printToPdf({
             name,
             html: renderProgressReport(
               computeProgressReport({dateRange, source, abcEvents}),
@@ -40,15 +40,17 @@ export const EXPORT_FORMATS = {
   csv: {
     mimeType: 'text/csv',
     needsDay: () => true,
-    createWriter: ({skills, cards}) => {
+    createWriter: async ({platform, source: {skills, cards}, name}) => {
       const csv = createEventsCsv({
         skillsById: keyBy(skills, 'id'),
         cardsById: keyBy(cards, 'id'),
       });
+      // A year is over 10 MB, and encoding it in one write would freeze the screen.
+      const file = await platform.files.createTemporaryFile(name);
+      await file.appendText(csv.header);
       return {
-        addDay: csv.addDay,
-        writeFile: ({files}, name) =>
-          files.writeTemporaryFile({name, text: csv.getText()}),
+        addDay: day => file.appendText(csv.formatDay(day)),
+        finishFile: file.getUri,
       };
     },
   },

@@ -26,7 +26,8 @@ export const useExport = (source, dateRange) => {
 
   const createAndShareFile = async (format, signal) => {
     const {mimeType, needsDay, createWriter} = EXPORT_FORMATS[format];
-    const writer = createWriter(source, dateRange);
+    const name = getExportFileName(format, source.child, dateRange);
+    const writer = await createWriter({platform, source, dateRange, name});
     const aggregates = source.aggregates.filter(
       aggregate =>
         isInRange(aggregate.localDate, dateRange) && needsDay(aggregate),
@@ -39,14 +40,13 @@ export const useExport = (source, dateRange) => {
           totalDayCount: aggregates.length,
         });
       }
-      writer.addDay(await dispatch(readDay({childId, localDate})));
+      await writer.addDay(await dispatch(readDay({childId, localDate})));
       if (signal.aborted) {
         return;
       }
     }
-    const name = getExportFileName(format, source.child, dateRange);
     await platform.sharing.shareFile({
-      uri: await writer.writeFile(platform, name),
+      uri: await writer.finishFile(),
       name,
       mimeType,
     });

@@ -80,5 +80,5 @@ const FocusedReports = () => {
   );
 };
 
-/** The tab stays mounted under a session. It renders only while focused, so that it adds nothing to a tap's cost. */
+/** Renders only while focused, so that it opens on today and retains no day behind another tab. */
 export const Reports = () => (useIsFocused() ? <FocusedReports /> : null);
