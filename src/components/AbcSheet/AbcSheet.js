@@ -1,4 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
+import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {View} from 'react-native';
 
@@ -10,7 +11,7 @@ import {Text} from '~/common/Text/Text';
 import {ManageListsButton} from '~/components/QuickFill/ManageListsButton';
 import {t} from '~/localization';
 import {ABC_LISTS} from '~/services/quickFill';
-import {showErrorToast} from '~/utils/toast';
+import {clearToast, showErrorToast} from '~/utils/toast';
 
 import {abcSchema, getAbcFormValues} from './abcSchema';
 import {DurationField} from './DurationField';
@@ -29,8 +30,8 @@ const INTENSITY_OPTIONS = [1, 2, 3].map(level => ({
 }));
 
 /**
- * Records a behavior, or with `initialValues` corrects one. `onSave(values)` resolves to {isSuccess}, and success
- * calls `onClose`. `footerAction` goes beside Save, and `children` inside the sheet, for a dialog above it.
+ * Records a behavior, or with `initialValues` corrects one. `onSave(values, openedAtMs)` resolves to {isSuccess},
+ * and success calls `onClose`. `footerAction` goes beside Save, and `children` inside the sheet, for a dialog above it.
  */
 export const AbcSheet = ({
   initialValues,
@@ -46,16 +47,22 @@ export const AbcSheet = ({
   const {control} = form;
   const {isDirty, isSubmitting} = form.formState;
   const timer = useDurationTimer(form, !initialValues);
+  const [openedAtMs] = useState(Date.now);
 
-  const {requestClose, discardDialog} = useDiscardGuard(isDirty, onClose);
+  // A validation toast must not follow the user out of the sheet.
+  const {requestClose, discardDialog} = useDiscardGuard(isDirty, () => {
+    clearToast();
+    onClose();
+  });
 
   const submitForm = form.handleSubmit(
     async values => {
+      clearToast();
       const durationSec =
         timer.startMs === null
           ? values.durationSec
           : getTimerSec(timer.startMs, Date.now());
-      if ((await onSave({...values, durationSec})).isSuccess) {
+      if ((await onSave({...values, durationSec}, openedAtMs)).isSuccess) {
         onClose();
       }
     },

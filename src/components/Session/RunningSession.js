@@ -94,9 +94,10 @@ export const RunningSession = ({records, skips}) => {
     }
     return outcome;
   });
-  const saveBehavior = async values => {
+  const saveBehavior = async (values, timeMs) => {
     const outcome = await runRecordBehavior({
       ...values,
+      timeMs,
       childId: session.childId,
       isInSession: true,
     });

@@ -61,8 +61,12 @@ export const SessionSetup = ({navigation, route}) => {
   const [overlay, setOverlay] = useState(null);
   const closeOverlay = () => setOverlay(null);
 
-  const saveBehavior = async values => {
-    const outcome = await runRecordBehavior({...values, childId: child.id});
+  const saveBehavior = async (values, timeMs) => {
+    const outcome = await runRecordBehavior({
+      ...values,
+      timeMs,
+      childId: child.id,
+    });
     if (outcome.isSuccess) {
       showToast(t('abc.saved'));
     }

@@ -16,7 +16,6 @@ import {colors, tones} from '~/theme';
 import {styles} from './styles';
 
 const OUTCOME_COLORS = {
-  counted: tones.green.text,
   maintained: tones.green.text,
   too_few_trials: tones.amber.text,
   needs_review: tones.amber.text,

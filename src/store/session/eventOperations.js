@@ -12,14 +12,14 @@ import {
 } from './activeSession';
 import {getLastReinforcerKey} from './sessionKeys';
 
-const saveSessionEvent = (transaction, entity, fields) => {
+const saveSessionEvent = (transaction, entity, fields, timeMs) => {
   const {childId, sessionId} = getActiveSession(transaction);
   return transaction.save(entity, {
     id: createId(),
     childId,
     sessionId,
     ...fields,
-    ...allocateEventTime(transaction),
+    ...allocateEventTime(transaction, timeMs),
   });
 };
 
@@ -99,16 +99,19 @@ export const storeReinforcementEvent = async (transaction, text) => {
   transaction.setValue(getLastReinforcerKey(event.childId), event.reinforcer);
 };
 
-export const storeAbcEvent = async (transaction, {isInSession, ...fields}) => {
+export const storeAbcEvent = async (
+  transaction,
+  {isInSession, timeMs = Date.now(), ...fields},
+) => {
   for (const list of ABC_LISTS) {
     fields[list] = await countItemUse(transaction, list, fields[list]);
   }
   return isInSession
-    ? saveSessionEvent(transaction, 'abcEvent', fields)
+    ? saveSessionEvent(transaction, 'abcEvent', fields, timeMs)
     : transaction.save('abcEvent', {
         id: createId(),
         sessionId: null,
         ...fields,
-        ...createEventTime(),
+        ...createEventTime(new Date(timeMs)),
       });
 };

@@ -18,7 +18,7 @@ export const skipCard = createCommand('session/skipCard');
 /** Payload: the reinforcer's text. */
 export const recordReinforcer = createCommand('session/recordReinforcer');
 
-/** Payload: {childId, antecedent, behavior, consequence, durationSec, intensity, isInSession?}. */
+/** Payload: {childId, antecedent, behavior, consequence, durationSec, intensity, timeMs?, isInSession?}. */
 export const recordAbcEvent = createCommand('session/recordAbcEvent');
 
 /** Payload: whether the session is to be paused. */
