@@ -8,8 +8,8 @@ import {Text} from '~/common/Text/Text';
 import {useLayout} from '~/hooks/useLayout';
 import {colors, radii, spacing} from '~/theme';
 
-/** Below the header. In portrait also below its second row: a tab's actions or a session's banner. */
-const TOP_OFFSETS = {portrait: 132, landscape: 88};
+/** A phone's header has no free space, so a toast goes below it, and in portrait below its second row too. */
+const PHONE_TOP_OFFSETS = {portrait: 132, landscape: 88};
 
 const ToastMessage = ({icon: Icon, backgroundColor, message}) => (
   <View
@@ -44,8 +44,10 @@ const TOAST_CONFIG = {
 
 export const ToastHost = () => {
   const insets = useSafeAreaInsets();
-  const {width, height} = useLayout();
-  const topOffset = TOP_OFFSETS[width > height ? 'landscape' : 'portrait'];
+  const {width, height, isTablet} = useLayout();
+  const topOffset = isTablet
+    ? spacing.md
+    : PHONE_TOP_OFFSETS[width > height ? 'landscape' : 'portrait'];
   return <Toast config={TOAST_CONFIG} topOffset={insets.top + topOffset} />;
 };
 
