@@ -56,6 +56,16 @@ const createTrials = (count, fields) =>
     createTrial({childId: CHILD.id, cardId: CARD.id, ...fields}),
   );
 
+/** Resolves to a device in a session, with 2,000 trials on the server that it has not pulled. */
+const startSessionBeforeLongPull = async () => {
+  server = createMemoryServer({pageSize: 1000});
+  const device = await startSyncedDevice(server, {records: PROGRAM});
+  await startCardSession(device);
+  await device.sync();
+  pushRecords({trial: createTrials(2000, {localDate: '2026-01-05'})});
+  return device;
+};
+
 const startOfflineDevice = async options => {
   const device = await startDevice(server, {...options, isOnline: false});
   await waitForState(device.store, selectIsOffline);
@@ -159,12 +169,8 @@ describe('a pull', () => {
     ]);
   });
 
-  it('of a long history pauses after each slice during a session, and then finishes', async () => {
-    server = createMemoryServer({pageSize: 1000});
-    const device = await startSyncedDevice(server, {records: PROGRAM});
-    await startCardSession(device);
-    await device.sync();
-    pushRecords({trial: createTrials(2000, {localDate: '2026-01-05'})});
+  it('of a long history pauses between slices during a session, and then finishes', async () => {
+    const device = await startSessionBeforeLongPull();
 
     const sync = device.sync();
     await jest.advanceTimersByTimeAsync(249);
@@ -176,11 +182,7 @@ describe('a pull', () => {
   });
 
   it('of a long history stores a trial during its pause', async () => {
-    server = createMemoryServer({pageSize: 1000});
-    const device = await startSyncedDevice(server, {records: PROGRAM});
-    await startCardSession(device);
-    await device.sync();
-    pushRecords({trial: createTrials(2000, {localDate: '2026-01-05'})});
+    const device = await startSessionBeforeLongPull();
     const sync = device.sync();
     await jest.advanceTimersByTimeAsync(1);
 
